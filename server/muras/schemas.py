@@ -1,0 +1,58 @@
+"""Building blocks of every request and response schema."""
+
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
+
+MIN_YEAR = 1900
+MAX_YEAR = 2200
+
+
+class Schema(BaseModel):
+    """camelCase in JSON, snake_case in Python."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def reject_nul(value: str) -> str:
+    if "\x00" in value:
+        raise PydanticCustomError("invalid_format", "Text must not contain a NUL character")
+    return value
+
+
+def check_year(value: datetime) -> datetime:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise PydanticCustomError("out_of_range", "The year must be from 1900 to 2200")
+    return value.astimezone(UTC)
+
+
+# Add limits with `Annotated[Text, Field(max_length=...)]`: they count code points after trimming.
+# Pydantic itself refuses lone surrogates in a constrained string.
+Text = Annotated[str, StringConstraints(strip_whitespace=True), AfterValidator(reject_nul)]
+Instant = Annotated[AwareDatetime, AfterValidator(check_year)]
+MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+
+
+class Language(StrEnum):
+    RU = "ru"
+    KY = "ky"
+    EN = "en"
+
+
+class LocalizedText(Schema):
+    """A text in each language. A missing translation is an empty string."""
+
+    ru: str
+    ky: str
+    en: str

@@ -1,0 +1,130 @@
+import os
+from contextlib import contextmanager
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import NullPool, create_engine, event, make_url, text
+from sqlalchemy.orm import Session
+
+from muras.app import create_app
+from muras.database import create_driver_url
+from muras.migration import apply_migrations
+from muras.orm import Base
+from muras.settings import Settings
+
+ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
+REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/15")
+
+
+@contextmanager
+def create_temporary_database():
+    name = f"muras_test_{uuid4().hex}"
+    admin_engine = create_engine(
+        create_driver_url(ADMIN_DATABASE_URL), isolation_level="AUTOCOMMIT", poolclass=NullPool
+    )
+    with admin_engine.connect() as connection:
+        # The C locale knows no Cyrillic case, so a query that relies on the locale fails here.
+        connection.execute(
+            text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'")
+        )
+    try:
+        yield make_url(ADMIN_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
+    finally:
+        with admin_engine.connect() as connection:
+            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+@pytest.fixture
+def empty_database_url():
+    """A database of the test's own, with no tables."""
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        apply_migrations(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        redis_url=REDIS_URL,
+        jwt_secret="a-secret-that-signs-only-test-tokens",
+        media_directory=tmp_path_factory.mktemp("media"),
+        smtp_host="127.0.0.1",
+        smtp_security="none",
+        mail_from="muras@example.org",
+    )
+
+
+@pytest.fixture(scope="session")
+def environment(settings):
+    """The environment in which `python -m muras` uses the tests' settings."""
+    return {
+        **os.environ,
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "SMTP_HOST": settings.smtp_host,
+        "SMTP_SECURITY": settings.smtp_security,
+        "MAIL_FROM": settings.mail_from,
+    }
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_engine(create_driver_url(database_url))
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def db(engine):
+    """A synchronous session for factories and assertions. The tables are emptied afterwards."""
+    with Session(engine, expire_on_commit=False) as session:
+        yield session
+    with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table.name != "catalog_revision":
+                connection.execute(table.delete())
+
+
+@pytest.fixture(scope="session")
+def running_client(settings):
+    with TestClient(create_app(settings)) as client:
+        yield client
+
+
+@pytest.fixture
+def client(running_client, db):
+    return running_client
+
+
+@pytest.fixture
+def record_queries(client):
+    """`with record_queries() as queries:` collects the SQL statements that the API runs."""
+    database = client.app.state.database
+    engines = [database.engine.sync_engine, database.read_engine.sync_engine]
+
+    @contextmanager
+    def record():
+        queries = []
+
+        def append_query(statement, **_):
+            queries.append(statement)
+
+        for engine in engines:
+            event.listen(engine, "before_cursor_execute", append_query, named=True)
+        try:
+            yield queries
+        finally:
+            for engine in engines:
+                event.remove(engine, "before_cursor_execute", append_query)
+
+    return record
