@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { colors, getTint, type ColorName } from '@/theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  color?: ColorName;
+  icon?: LucideIcon;
+  /** Uses a dark backing, which keeps the label readable over any image. */
+  isOverImage?: boolean;
+}
+
+export function Badge({ label, color = 'onSurface', icon, isOverImage }: BadgeProps): ReactNode {
+  return (
+    <View
+      className="min-h-6 flex-row items-center gap-1.5 rounded-full px-2.5"
+      style={{ backgroundColor: isOverImage ? colors.overlay : getTint(color, 0.13) }}
+    >
+      {icon && <Icon icon={icon} size="small" color={color} />}
+      <Text variant="caption" color={color} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

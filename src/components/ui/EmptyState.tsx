@@ -1,0 +1,39 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { OrnamentRing } from './ornaments';
+import { Text } from './Text';
+
+const SHORT_SCREEN_HEIGHT = 720;
+const COMPACT_RING_SIZE = 140;
+const REGULAR_RING_SIZE = 200;
+
+export interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  /** For a state inside a sheet or a section. */
+  isCompact?: boolean;
+  /** The buttons. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function EmptyState({ icon, title, message, isCompact, children, className }: EmptyStateProps): ReactNode {
+  const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  return (
+    <View className={clsx('items-center justify-center gap-2 px-screenMargin py-6', className)}>
+      <OrnamentRing icon={icon} size={isCompact || isScreenShort ? COMPACT_RING_SIZE : REGULAR_RING_SIZE} />
+      <Text role="heading" variant="heading2" className="mt-2 text-center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="onSurfaceVariant" className="text-center">
+          {message}
+        </Text>
+      ) : null}
+      {children ? <View className="mt-3 min-w-60 max-w-full gap-2">{children}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Language } from '@/api/generated/types.gen';
+import { selectInitialLanguage } from '@/i18n/languages';
+
+interface Settings {
+  language: Language;
+  hasSeenTourHint: boolean;
+}
+
+const useIsRestoredStore = create(() => false);
+
+/** Device settings. They survive sign-out and Clear offline data. */
+export const useSettingsStore = create<Settings>()(
+  persist(
+    (): Settings => ({
+      language: selectInitialLanguage(getLocales()[0]?.languageCode),
+      hasSeenTourHint: false,
+    }),
+    {
+      name: 'settings',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      // This also runs after a failed read, when the defaults apply.
+      onRehydrateStorage: () => () => useIsRestoredStore.setState(true),
+    },
+  ),
+);
+
+export function useAreSettingsRestored(): boolean {
+  return useIsRestoredStore();
+}
+
+export function setLanguage(language: Language): void {
+  useSettingsStore.setState({ language });
+}
