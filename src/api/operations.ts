@@ -1,0 +1,20 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+export type OperationId = string;
+
+/** The single element of a generated query key. */
+export type OperationKey = {
+  _id: OperationId;
+  _infinite?: boolean;
+  path?: Record<string, string>;
+  query?: Record<string, unknown>;
+};
+
+function isOperationKey(value: unknown): value is OperationKey {
+  return typeof value === 'object' && value !== null && '_id' in value;
+}
+
+/** Returns null for a query that is not a generated API call. */
+export function getOperationKey([firstElement]: QueryKey): OperationKey | null {
+  return isOperationKey(firstElement) ? firstElement : null;
+}
