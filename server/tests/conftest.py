@@ -12,6 +12,7 @@ from muras.database import create_driver_url
 from muras.migration import apply_migrations
 from muras.orm import Base
 from muras.settings import Settings
+from tests.factories.accounts import create_headers, create_user
 
 ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/15")
@@ -104,6 +105,26 @@ def running_client(settings):
 @pytest.fixture
 def client(running_client, db):
     return running_client
+
+
+@pytest.fixture
+def visitor(db):
+    return create_user(db, email="visitor@example.org")
+
+
+@pytest.fixture
+def editor(db):
+    return create_user(db, email="editor@example.org", display_name="Нурлан", role="editor")
+
+
+@pytest.fixture
+def visitor_headers(db, settings, visitor):
+    return create_headers(db, settings, visitor)
+
+
+@pytest.fixture
+def editor_headers(db, settings, editor):
+    return create_headers(db, settings, editor)
 
 
 @pytest.fixture

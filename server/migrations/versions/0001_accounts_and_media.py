@@ -15,14 +15,17 @@ def upgrade() -> None:
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column(
             "role",
-            sa.Enum("visitor", "editor", name="role", native_enum=False, length=32),
+            sa.String(32),
             nullable=False,
         ),
         sa.Column(
             "language",
-            sa.Enum("ru", "ky", "en", name="language", native_enum=False, length=32),
+            sa.String(32),
             nullable=False,
         ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_suspended", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
@@ -33,7 +36,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=True),
         sa.Column(
             "image_type",
-            sa.Enum("photo", "panorama", name="imagetype", native_enum=False, length=32),
+            sa.String(32),
             nullable=False,
         ),
         sa.Column("thumbnail_byte_count", sa.Integer(), nullable=False),

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from muras.orm import Base, Timestamp
+from muras.orm import Base, Timestamp, UuidPrimaryKey
 
 
 class ImageType(StrEnum):
@@ -30,3 +30,12 @@ class Media(Base):
     preview_byte_count: Mapped[int]
     full_byte_count: Mapped[int]
     created_at: Mapped[Timestamp]
+
+
+class PendingFileDeletion(Base):
+    """The key of a deleted `Media` row whose files the worker has yet to remove."""
+
+    __tablename__ = "pending_file_deletions"
+
+    id: Mapped[UuidPrimaryKey]
+    key: Mapped[str]

@@ -1,0 +1,5 @@
+from muras.schemas import MediaKey, Schema
+
+
+class UploadedMedia(Schema):
+    key: MediaKey
