@@ -14,6 +14,7 @@ from muras.logs import RequestLogMiddleware, configure_logging
 from muras.realtime.lifespan import run_realtime
 from muras.routers import ROUTERS
 from muras.settings import Settings, load_settings
+from muras.venues.catalog_cache import CatalogCache
 
 
 @asynccontextmanager
@@ -21,6 +22,7 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     async with open_database(settings) as database, run_realtime(app, settings.redis_url):
         app.state.database = database
+        app.state.catalog_cache = CatalogCache(database.read_engine)
         yield
 
 

@@ -1,12 +1,24 @@
 from muras import health
 from muras.accounts.auth_router import router as auth_router
+from muras.articles.router import router as articles_router
+from muras.content.router import router as content_router
+from muras.downloads.router import router as downloads_router
+from muras.events.router import router as events_router
 from muras.media.router import router as media_router
 from muras.realtime.router import router as realtime_router
+from muras.tours.router import router as tours_router
+from muras.venues.router import router as venues_router
 
 # Routes are matched in order, so the most requested come first.
 ROUTERS = [
+    venues_router,
+    events_router,
     health.router,
     media_router,
     auth_router,
+    tours_router,
+    articles_router,
+    downloads_router,
+    content_router,
     realtime_router,
 ]

@@ -1,8 +1,8 @@
 """Building blocks of every request and response schema."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -10,6 +10,8 @@ from pydantic_core import PydanticCustomError
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+
+DateT = TypeVar("DateT", bound=date)
 
 
 class Schema(BaseModel):
@@ -31,16 +33,20 @@ def reject_nul(value: str) -> str:
     return value
 
 
-def check_year(value: datetime) -> datetime:
+def check_year(value: DateT) -> DateT:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise PydanticCustomError("out_of_range", "The year must be from 1900 to 2200")
+    return value
+
+
+def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
 # Add limits with `Annotated[Text, Field(max_length=...)]`: they count code points after trimming.
 # Pydantic itself refuses lone surrogates in a constrained string.
 Text = Annotated[str, StringConstraints(strip_whitespace=True), AfterValidator(reject_nul)]
-Instant = Annotated[AwareDatetime, AfterValidator(check_year)]
+Instant = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
 MediaKey = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
 
 

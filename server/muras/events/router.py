@@ -1,0 +1,26 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from muras.database import ReadConnection
+from muras.events import listing
+from muras.events.filters import EventQuery
+from muras.events.queries import fetch_event
+from muras.events.schemas import Event, EventPage
+from muras.orm import get_current_time
+from muras.parameters import PathId
+
+router = APIRouter(prefix="/events", tags=["events"])
+
+
+@router.get("")
+async def list_events(
+    query: Annotated[EventQuery, Query()], connection: ReadConnection
+) -> EventPage:
+    """Events that overlap the range and have not ended, by start and then by distance."""
+    return await listing.list_events(connection, query, get_current_time())
+
+
+@router.get("/{id}")
+async def get_event(event_id: PathId, connection: ReadConnection) -> Event:
+    return await fetch_event(connection, event_id)

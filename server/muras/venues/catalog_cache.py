@@ -1,0 +1,57 @@
+import asyncio
+from itertools import count
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from muras.content.visibility import IS_PUBLIC_VENUE
+from muras.database import POOL_TIMEOUT_SECONDS
+from muras.errors import ApplicationError, ErrorCode
+from muras.venues.catalog import Catalog, build_catalog
+from muras.venues.models import CatalogRevision, Venue
+from muras.venues.queries import SUMMARY_COLUMNS
+
+SELECT_REVISION = select(CatalogRevision.transaction_id)
+SELECT_VENUES = (
+    select(*SUMMARY_COLUMNS, Venue.search_aliases)
+    .where(IS_PUBLIC_VENUE)
+    .order_by(Venue.created_at, Venue.id)
+)
+
+
+class CatalogCache:
+    """Keeps one catalog, and never returns it after any process has committed a change.
+
+    Every caller waits for a read of the revision that began after its call. Callers that wait
+    together share that read, so a crowd costs a few queries.
+    """
+
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
+        self._lock = asyncio.Lock()
+        self._clock = count()
+        self._refreshed_at = -1
+        self._catalog: Catalog | None = None
+
+    async def get_catalog(self) -> Catalog:
+        requested_at = next(self._clock)
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS), self._lock:
+                if self._catalog is None or self._refreshed_at < requested_at:
+                    started_at = next(self._clock)
+                    self._catalog = await self._load_catalog()
+                    self._refreshed_at = started_at
+                return self._catalog
+        except TimeoutError:
+            message = f"The catalog was not read within {POOL_TIMEOUT_SECONDS} seconds"
+            raise ApplicationError(ErrorCode.SERVICE_UNAVAILABLE, message) from None
+
+    async def _load_catalog(self) -> Catalog:
+        async with self._engine.connect() as connection:
+            # Read first, so that the rows are never older than the revision that labels them.
+            revision = (await connection.execute(SELECT_REVISION)).scalar_one()
+            if self._catalog and self._catalog.revision == revision:
+                return self._catalog
+            rows = [row._asdict() for row in await connection.execute(SELECT_VENUES)]
+        previous_index = self._catalog.search_index if self._catalog else None
+        return await asyncio.to_thread(build_catalog, revision, rows, previous_index)

@@ -1,0 +1,42 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Request, Response
+
+from muras.database import ReadConnection
+from muras.parameters import PathId
+from muras.venues.catalog import Catalog
+from muras.venues.catalog_cache import CatalogCache
+from muras.venues.queries import fetch_venue
+from muras.venues.schemas import Venue, VenuePage, VenueSearchQuery
+
+router = APIRouter(prefix="/venues", tags=["venues"])
+
+
+async def get_catalog(request: Request) -> Catalog:
+    cache: CatalogCache = request.app.state.catalog_cache
+    return await cache.get_catalog()
+
+
+@router.get("", response_model=VenuePage)
+async def list_venues(request: Request) -> Response:
+    """The whole published catalog. Answers 304 when If-None-Match holds its ETag."""
+    catalog = await get_catalog(request)
+    headers = {"ETag": catalog.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
+    if catalog.etag in request.headers.get("if-none-match", ""):
+        return Response(status_code=304, headers=headers)
+    if "gzip" in request.headers.get("accept-encoding", ""):
+        headers["Content-Encoding"] = "gzip"
+        return Response(catalog.gzip_body, headers=headers, media_type="application/json")
+    return Response(catalog.body, headers=headers, media_type="application/json")
+
+
+@router.get("/search")
+async def search_venues(request: Request, query: Annotated[VenueSearchQuery, Query()]) -> VenuePage:
+    """Published venues whose names or aliases match every word of `q`, best match first."""
+    catalog = await get_catalog(request)
+    return VenuePage(items=catalog.search_venues(query), next_cursor=None)
+
+
+@router.get("/{id}")
+async def get_venue(venue_id: PathId, connection: ReadConnection) -> Venue:
+    return await fetch_venue(connection, venue_id)

@@ -1,0 +1,93 @@
+"""An in-memory word index of the venues' names and aliases."""
+
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import pairwise
+from typing import NamedTuple
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from muras.content.search_words import list_word_forms, romanize_word, split_words
+
+MIN_TYPO_WORD_LENGTH = 5
+LAST_CODE_POINT = "\U0010ffff"
+
+
+class Matches(NamedTuple):
+    """Indexes of documents, from the closest kind of match. Each set contains the one before."""
+
+    exact: set[int]
+    prefix: set[int]
+    typo: set[int]
+
+
+def build_phrase_key(words: Iterable[str]) -> str:
+    return " ".join(sorted(map(romanize_word, words)))
+
+
+class SearchIndex:
+    """A document is the terms of one venue: its names and aliases."""
+
+    def __init__(self, documents: Sequence[Sequence[str]]) -> None:
+        self.documents = documents
+        self._name_lengths = [len(terms[0]) for terms in documents]
+        self._documents_by_phrase: dict[str, set[int]] = defaultdict(set)
+        self._documents_by_word: dict[str, set[int]] = defaultdict(set)
+        for index, terms in enumerate(documents):
+            for term in terms:
+                self._add_term(index, split_words(term))
+        self._sorted_words = sorted(self._documents_by_word)
+        self._words_by_length: dict[int, list[str]] = defaultdict(list)
+        for word in self._sorted_words:
+            self._words_by_length[len(word)].append(word)
+
+    def find_documents(self, query: str) -> Iterator[int]:
+        """Yield the index of each document that matches every word, best match first."""
+        words = split_words(query)
+        if not words:
+            return
+        tiers = [self._documents_by_phrase.get(build_phrase_key(words), set())]
+        word_matches = [self._match_word(word) for word in set(words)]
+        tiers += [set.intersection(*kind) for kind in zip(*word_matches, strict=True)]
+        if len(words) > 1:
+            tiers.append(self._match_word("".join(words)).exact)
+
+        yielded: set[int] = set()
+        for tier in tiers:
+            yield from sorted(sorted(tier - yielded), key=self._name_lengths.__getitem__)
+            yielded |= tier
+
+    def _add_term(self, index: int, words: list[str]) -> None:
+        self._documents_by_phrase[build_phrase_key(words)].add(index)
+        # Joined neighbours let "ташрабат" find "Таш-Рабат".
+        for word in [*words, *map("".join, pairwise(words))]:
+            for form in list_word_forms(word):
+                self._documents_by_word[form].add(index)
+
+    def _match_word(self, word: str) -> Matches:
+        forms = list_word_forms(word)
+        exact = self._collect_documents(forms)
+        prefix = self._collect_documents(
+            match for form in forms for match in self._find_completions(form)
+        )
+        if len(word) < MIN_TYPO_WORD_LENGTH or not word.isalpha():
+            return Matches(exact, prefix, prefix)
+        typo = self._collect_documents(
+            match for form in forms for match in self._find_corrections(form)
+        )
+        return Matches(exact, prefix, prefix | typo)
+
+    def _collect_documents(self, words: Iterable[str]) -> set[int]:
+        return set().union(*(self._documents_by_word.get(word, ()) for word in words))
+
+    def _find_completions(self, prefix: str) -> list[str]:
+        start = bisect_left(self._sorted_words, prefix)
+        return self._sorted_words[start : bisect_left(self._sorted_words, prefix + LAST_CODE_POINT)]
+
+    def _find_corrections(self, word: str) -> Iterator[str]:
+        for length in range(len(word) - 1, len(word) + 2):
+            candidates = self._words_by_length.get(length, [])
+            matches = process.extract_iter(word, candidates, scorer=OSA.distance, score_cutoff=1)
+            yield from (match for match, _distance, _index in matches)
