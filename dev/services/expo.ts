@@ -2,9 +2,14 @@ import { spawnSync } from 'node:child_process';
 import { repositoryRoot } from './paths';
 
 /** Runs the Expo CLI to its end, offline and without `.env`. Returns its output or throws it. */
-export function runExpo(expoArguments: string[], environment: Record<string, string>): string {
-  const result = spawnSync('npx', ['--no', 'expo', ...expoArguments], {
-    cwd: repositoryRoot,
+export function runExpo(
+  expoArguments: string[],
+  environment: Record<string, string>,
+  projectDirectory = repositoryRoot,
+): string {
+  const result = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    // NativeWind reads the Expo config of the working directory, whatever project Expo is given.
+    cwd: projectDirectory,
     encoding: 'utf8',
     env: {
       ...process.env,
