@@ -4,7 +4,7 @@ const path = require('node:path');
 
 const sourceDirectory = path.resolve(__dirname, '../../src');
 const featureNames = fs.readdirSync(path.join(sourceDirectory, 'features'));
-const baseLayers = ['api', 'offline', 'stores', 'i18n', 'adapters', 'theme'].map(
+const baseLayers = ['api', 'offline', 'stores', 'i18n', 'adapters', 'geo', 'theme'].map(
   name => `./src/${name}`,
 );
 

@@ -13,7 +13,9 @@ export type Day = string;
 export type Instant = Date | string;
 
 function getWallClockText(instant: Instant): string {
-  return new Date(new Date(instant).getTime() + UTC_OFFSET_HOURS * millisecondsInHour).toISOString();
+  return new Date(
+    new Date(instant).getTime() + UTC_OFFSET_HOURS * millisecondsInHour,
+  ).toISOString();
 }
 
 export function getBishkekDay(instant: Instant): Day {

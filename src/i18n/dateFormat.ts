@@ -18,15 +18,23 @@ export interface DateFormat {
 }
 
 export function createDateFormat(t: TFunction): DateFormat {
-  function getName(list: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays', index: number): string {
+  function getName(
+    list: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays',
+    index: number,
+  ): string {
     return t(`format.${list}`, { returnObjects: true })[index] ?? '';
   }
 
   function formatDay(day: Day, today: Day = day): string {
     const date = parseISO(day);
-    const text = t('format.day', { day: date.getDate(), month: getName('months', date.getMonth()) });
+    const text = t('format.day', {
+      day: date.getDate(),
+      month: getName('months', date.getMonth()),
+    });
     const year = date.getFullYear();
-    return year === parseISO(today).getFullYear() ? text : t('format.dayWithYear', { day: text, year });
+    return year === parseISO(today).getFullYear()
+      ? text
+      : t('format.dayWithYear', { day: text, year });
   }
 
   function formatDayRange(startDay: Day, endDay: Day): string {

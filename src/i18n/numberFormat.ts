@@ -53,8 +53,3 @@ export function createNumberFormat(t: TFunction): NumberFormat {
     formatPrice: priceKgs => t('format.price', { value: formatNumber(priceKgs) }),
   };
 }
-
-/** Formats a coordinate pair as map apps accept it, in every language. */
-export function formatCoordinates({ lat, lon }: { lat: number; lon: number }): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
-}

@@ -39,7 +39,55 @@ import enEditor from './locales/en/editor.json';
 import enOffline from './locales/en/offline.json';
 
 export const resources = {
-ru: { translation: { ...ru, map: ruMap, venues: ruVenues, events: ruEvents, heritage: ruHeritage, tours: ruTours, auth: ruAuth, profile: ruProfile, favorites: ruFavorites, reviews: ruReviews, moderation: ruModeration, editor: ruEditor, offline: ruOffline } },
-ky: { translation: { ...ky, map: kyMap, venues: kyVenues, events: kyEvents, heritage: kyHeritage, tours: kyTours, auth: kyAuth, profile: kyProfile, favorites: kyFavorites, reviews: kyReviews, moderation: kyModeration, editor: kyEditor, offline: kyOffline } },
-en: { translation: { ...en, map: enMap, venues: enVenues, events: enEvents, heritage: enHeritage, tours: enTours, auth: enAuth, profile: enProfile, favorites: enFavorites, reviews: enReviews, moderation: enModeration, editor: enEditor, offline: enOffline } },
+  ru: {
+    translation: {
+      ...ru,
+      map: ruMap,
+      venues: ruVenues,
+      events: ruEvents,
+      heritage: ruHeritage,
+      tours: ruTours,
+      auth: ruAuth,
+      profile: ruProfile,
+      favorites: ruFavorites,
+      reviews: ruReviews,
+      moderation: ruModeration,
+      editor: ruEditor,
+      offline: ruOffline,
+    },
+  },
+  ky: {
+    translation: {
+      ...ky,
+      map: kyMap,
+      venues: kyVenues,
+      events: kyEvents,
+      heritage: kyHeritage,
+      tours: kyTours,
+      auth: kyAuth,
+      profile: kyProfile,
+      favorites: kyFavorites,
+      reviews: kyReviews,
+      moderation: kyModeration,
+      editor: kyEditor,
+      offline: kyOffline,
+    },
+  },
+  en: {
+    translation: {
+      ...en,
+      map: enMap,
+      venues: enVenues,
+      events: enEvents,
+      heritage: enHeritage,
+      tours: enTours,
+      auth: enAuth,
+      profile: enProfile,
+      favorites: enFavorites,
+      reviews: enReviews,
+      moderation: enModeration,
+      editor: enEditor,
+      offline: enOffline,
+    },
+  },
 };

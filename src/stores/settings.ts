@@ -10,8 +10,6 @@ interface Settings {
   hasSeenTourHint: boolean;
 }
 
-const useIsRestoredStore = create(() => false);
-
 /** Device settings. They survive sign-out and Clear offline data. */
 export const useSettingsStore = create<Settings>()(
   persist(
@@ -23,16 +21,16 @@ export const useSettingsStore = create<Settings>()(
       name: 'settings',
       version: 1,
       storage: createJSONStorage(() => AsyncStorage),
-      // This also runs after a failed read, when the defaults apply.
-      onRehydrateStorage: () => () => useIsRestoredStore.setState(true),
+      skipHydration: true,
     },
   ),
 );
 
-export function useAreSettingsRestored(): boolean {
-  return useIsRestoredStore();
-}
-
 export function setLanguage(language: Language): void {
   useSettingsStore.setState({ language });
+}
+
+/** Resolves once the stored settings apply. After a failed read, the defaults apply. */
+export async function restoreSettings(): Promise<void> {
+  await useSettingsStore.persist.rehydrate();
 }

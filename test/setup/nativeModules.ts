@@ -14,6 +14,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-maps', () => jest.requireActual('../reactNativeMaps'));
+jest.mock('expo-location', () => jest.requireActual('../expoLocation'));
 
 // Jest resolves a package's `main` entry, where Metro resolves its `react-native` entry.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
@@ -31,3 +33,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...screenLayout, height: 80 }),
   };
 });
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('zustand', () => jest.requireActual('./zustand'));

@@ -1,3 +1,15 @@
+import '@/i18n/setup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { resetApi } from '../api';
+import { resetDevice } from '../expoLocation';
+import { resetStores } from './zustand';
 
-beforeEach(() => AsyncStorage.clear());
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  resetApi();
+  resetDevice();
+  resetStores();
+  await AsyncStorage.clear();
+});

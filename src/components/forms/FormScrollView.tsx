@@ -1,6 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 /** Leaves room for a field's error message between the field and the keyboard. */
 const KEYBOARD_CLEARANCE = 56;
@@ -13,9 +16,18 @@ interface FormScrollViewProps {
 }
 
 /** Scrolls the focused field above the keyboard. */
-export function FormScrollView({ children, className = 'gap-4 px-screenMargin pb-6 pt-2', ref }: FormScrollViewProps): ReactNode {
+export function FormScrollView({
+  children,
+  className = 'gap-4 px-screenMargin pb-6 pt-2',
+  ref,
+}: FormScrollViewProps): ReactNode {
   return (
-    <KeyboardAwareScrollView ref={ref} bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+    >
       <View className={className}>{children}</View>
     </KeyboardAwareScrollView>
   );

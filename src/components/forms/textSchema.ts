@@ -13,11 +13,18 @@ interface LengthLimits {
 }
 
 /** Builds a form rule with translated messages from the limits that the server declares. */
-export function createTextSchema(t: TFunction, { minLength = 0, maxLength = Infinity }: LengthLimits): z.ZodString {
-  const tooShortMessage = minLength > 1 ? t('validation.minLength', { count: minLength }) : t('fieldErrors.required');
-  return z.string()
-.trim()
-.refine(text => countCharacters(text) >= minLength, tooShortMessage)
-.refine(text => countCharacters(text) <= maxLength, t('validation.maxLength', { count: maxLength }))
-;
+export function createTextSchema(
+  t: TFunction,
+  { minLength = 0, maxLength = Infinity }: LengthLimits,
+): z.ZodString {
+  const tooShortMessage =
+    minLength > 1 ? t('validation.minLength', { count: minLength }) : t('fieldErrors.required');
+  return z
+    .string()
+    .trim()
+    .refine(text => countCharacters(text) >= minLength, tooShortMessage)
+    .refine(
+      text => countCharacters(text) <= maxLength,
+      t('validation.maxLength', { count: maxLength }),
+    );
 }

@@ -6,7 +6,10 @@ import { useBottomInset } from './insets';
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const bottomInset = useBottomInset();
   return (
-    <View className="flex-row gap-2 border-t border-border px-screenMargin pt-3" style={{ paddingBottom: bottomInset }}>
+    <View
+      className="flex-row gap-2 border-t border-border px-screenMargin pt-3"
+      style={{ paddingBottom: bottomInset }}
+    >
       {children}
     </View>
   );

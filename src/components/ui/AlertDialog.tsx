@@ -18,13 +18,40 @@ interface AlertDialogProps {
   children: ReactNode;
 }
 
-export function AlertDialog({ isOpen, onClose, icon, title, message, isDestructive, children }: AlertDialogProps): ReactNode {
+export function AlertDialog({
+  isOpen,
+  onClose,
+  icon,
+  title,
+  message,
+  isDestructive,
+  children,
+}: AlertDialogProps): ReactNode {
   return (
-    <Modal visible={isOpen} transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center px-6 py-12">
-          <View className="w-full max-w-100 gap-2 self-center rounded-card border border-border bg-surfaceRaised p-6" style={styles.glow}>
-            <View className={clsx('h-14 w-14 items-center justify-center self-center rounded-full', isDestructive ? 'bg-danger/15' : 'bg-accent/15')}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow justify-center px-6 py-12"
+        >
+          <View
+            className="w-full max-w-100 gap-2 self-center rounded-card border border-border bg-surfaceRaised p-6"
+            style={styles.glow}
+          >
+            <View
+              className={clsx(
+                'h-14 w-14 items-center justify-center self-center rounded-full',
+                isDestructive ? 'bg-danger/15' : 'bg-accent/15',
+              )}
+            >
               <Icon icon={icon} size="large" color={isDestructive ? 'danger' : 'accentLight'} />
             </View>
             <Text role="heading" variant="heading2" className="mt-1.5 text-center">

@@ -59,8 +59,14 @@ export function Button({
     >
       {appearance === APPEARANCES.primary && <AccentGradient />}
       {isBusy && <Sweep color="onSurface" opacity={0.45} />}
-      {icon && <Icon icon={icon} size={isCompact ? 'compact' : 'regular'} color={appearance.color} />}
-      <Text variant={isCompact ? 'buttonCompact' : 'button'} color={appearance.color} className="shrink text-center">
+      {icon && (
+        <Icon icon={icon} size={isCompact ? 'compact' : 'regular'} color={appearance.color} />
+      )}
+      <Text
+        variant={isCompact ? 'buttonCompact' : 'button'}
+        color={appearance.color}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -27,7 +27,15 @@ interface ChipProps {
   isToggle?: boolean;
 }
 
-export function Chip({ label, onPress, icon, iconColor = 'onSurfaceVariant', isSelected, isApplied, isToggle }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  iconColor = 'onSurfaceVariant',
+  isSelected,
+  isApplied,
+  isToggle,
+}: ChipProps): ReactNode {
   const restingAppearance = isApplied ? APPEARANCES.applied : APPEARANCES.idle;
   const appearance = isSelected ? APPEARANCES.selected : restingAppearance;
   const choiceRole = isSelected === undefined ? 'button' : 'radio';
@@ -41,8 +49,19 @@ export function Chip({ label, onPress, icon, iconColor = 'onSurfaceVariant', isS
       }}
       className="min-h-touchTarget justify-center"
     >
-      <View className={clsx('min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5', appearance.className)}>
-        {icon && <Icon icon={icon} size="compact" color={appearance === APPEARANCES.idle ? iconColor : appearance.color} />}
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          appearance.className,
+        )}
+      >
+        {icon && (
+          <Icon
+            icon={icon}
+            size="compact"
+            color={appearance === APPEARANCES.idle ? iconColor : appearance.color}
+          />
+        )}
         <Text variant={isSelected ? 'smallStrong' : 'smallMedium'} color={appearance.color}>
           {label}
         </Text>
@@ -58,7 +77,10 @@ interface ChipRowProps {
 }
 
 /** A row of chips that scrolls off the screen's edge. */
-export function ChipRow({ children, paddingClassName = 'px-screenMargin' }: ChipRowProps): ReactNode {
+export function ChipRow({
+  children,
+  paddingClassName = 'px-screenMargin',
+}: ChipRowProps): ReactNode {
   return (
     <View>
       <ScrollView

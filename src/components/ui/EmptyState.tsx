@@ -20,11 +20,21 @@ export interface EmptyStateProps {
   className?: string;
 }
 
-export function EmptyState({ icon, title, message, isCompact, children, className }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  isCompact,
+  children,
+  className,
+}: EmptyStateProps): ReactNode {
   const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <View className={clsx('items-center justify-center gap-2 px-screenMargin py-6', className)}>
-      <OrnamentRing icon={icon} size={isCompact || isScreenShort ? COMPACT_RING_SIZE : REGULAR_RING_SIZE} />
+      <OrnamentRing
+        icon={icon}
+        size={isCompact || isScreenShort ? COMPACT_RING_SIZE : REGULAR_RING_SIZE}
+      />
       <Text role="heading" variant="heading2" className="mt-2 text-center">
         {title}
       </Text>

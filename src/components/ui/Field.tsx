@@ -33,7 +33,12 @@ export function Field({ label, note, error, children }: FieldProps): ReactNode {
           {label}
         </Text>
         {note ? (
-          <Text variant="small" color="onSurfaceMuted" numberOfLines={1} className="flex-1 text-right">
+          <Text
+            variant="small"
+            color="onSurfaceMuted"
+            numberOfLines={1}
+            className="flex-1 text-right"
+          >
             {note}
           </Text>
         ) : null}

@@ -14,7 +14,9 @@ interface GroupProps {
 /** A rounded surface with a hairline between its children. */
 export function Group({ children, className }: GroupProps): ReactNode {
   return (
-    <View className={clsx('overflow-hidden rounded-group border border-border bg-surface', className)}>
+    <View
+      className={clsx('overflow-hidden rounded-group border border-border bg-surface', className)}
+    >
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (

@@ -11,7 +11,12 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({ icon: Glyph, size = 'regular', color = 'onSurface', isFilled }: IconProps): ReactNode {
+export function Icon({
+  icon: Glyph,
+  size = 'regular',
+  color = 'onSurface',
+  isFilled,
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Glyph

@@ -40,7 +40,11 @@ export function IconButton({
     <Touchable
       aria-label={badgeCount > 0 ? `${label}: ${badgeCount}` : label}
       onPress={() => onPress()}
-      className={clsx('h-touchTarget w-touchTarget items-center justify-center rounded-full', VARIANT_CLASSES[variant], className)}
+      className={clsx(
+        'h-touchTarget w-touchTarget items-center justify-center rounded-full',
+        VARIANT_CLASSES[variant],
+        className,
+      )}
       {...props}
     >
       <Icon icon={icon} color={color} isFilled={isFilled} />

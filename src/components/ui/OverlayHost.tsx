@@ -35,9 +35,17 @@ function ConfirmationDialog(): ReactNode {
   if (!confirmation) return null;
   const { confirmLabel, cancelLabel = t('common.cancel'), details, ...dialogProps } = confirmation;
   return (
-    <AlertDialog isOpen={resolveConfirmation !== null} onClose={() => answerConfirmation(false)} {...dialogProps}>
+    <AlertDialog
+      isOpen={resolveConfirmation !== null}
+      onClose={() => answerConfirmation(false)}
+      {...dialogProps}
+    >
       {details}
-      <Button label={confirmLabel} variant={confirmation.isDestructive ? 'destructiveFilled' : 'primary'} onPress={() => answerConfirmation(true)} />
+      <Button
+        label={confirmLabel}
+        variant={confirmation.isDestructive ? 'destructiveFilled' : 'primary'}
+        onPress={() => answerConfirmation(true)}
+      />
       <Button label={cancelLabel} variant="secondary" onPress={() => answerConfirmation(false)} />
     </AlertDialog>
   );

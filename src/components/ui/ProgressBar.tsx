@@ -11,7 +11,15 @@ interface ProgressBarProps {
 export function ProgressBar({ label, progress }: ProgressBarProps): ReactNode {
   const percent = Math.round(progress * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="h-1.5 rounded-full bg-surfacePressed">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 rounded-full bg-surfacePressed"
+    >
       <View className="h-full overflow-hidden rounded-full" style={{ width: `${percent}%` }}>
         <AccentGradient />
       </View>

@@ -25,7 +25,12 @@ export function RadioRow({ title, subtitle, isSelected, onSelect }: RadioRowProp
         onSelect();
       }}
       trailing={
-        <View className={clsx('h-6 w-6 items-center justify-center rounded-full', isSelected ? 'bg-accent' : 'border border-borderStrong')}>
+        <View
+          className={clsx(
+            'h-6 w-6 items-center justify-center rounded-full',
+            isSelected ? 'bg-accent' : 'border border-borderStrong',
+          )}
+        >
           {isSelected && <Icon icon={Check} size="compact" color="background" />}
         </View>
       }

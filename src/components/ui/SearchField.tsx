@@ -18,11 +18,30 @@ interface SearchFieldProps extends InputProps {
 export function SearchField({ leading, className, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className={clsx('flex-row items-center gap-2.5 rounded-full border border-border bg-surfaceRaised pr-1', leading ? 'pl-3' : 'pl-5', className)}>
+    <View
+      className={clsx(
+        'flex-row items-center gap-2.5 rounded-full border border-border bg-surfaceRaised pr-1',
+        leading ? 'pl-3' : 'pl-5',
+        className,
+      )}
+    >
       {leading}
-      <Input role="searchbox" aria-label={inputProps.placeholder} returnKeyType="search" autoCorrect={false} autoCapitalize="none" className="min-h-12.5" {...inputProps} />
+      <Input
+        role="searchbox"
+        aria-label={inputProps.placeholder}
+        returnKeyType="search"
+        autoCorrect={false}
+        autoCapitalize="none"
+        className="min-h-12.5"
+        {...inputProps}
+      />
       {inputProps.value ? (
-        <IconButton variant="plain" icon={X} label={t('common.clear')} onPress={() => inputProps.onChangeText('')} />
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('common.clear')}
+          onPress={() => inputProps.onChangeText('')}
+        />
       ) : (
         <View className="w-touchTarget items-center">
           <Icon icon={Search} color="onSurfaceVariant" />

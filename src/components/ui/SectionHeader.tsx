@@ -13,7 +13,9 @@ interface SectionHeaderProps {
 /** A serif title above a block of content. */
 export function SectionHeader({ title, trailing, className }: SectionHeaderProps): ReactNode {
   return (
-    <View className={clsx('min-h-touchTarget flex-row items-center justify-between gap-3', className)}>
+    <View
+      className={clsx('min-h-touchTarget flex-row items-center justify-between gap-3', className)}
+    >
       <Text role="heading" variant="heading2" className="shrink">
         {title}
       </Text>
@@ -23,7 +25,10 @@ export function SectionHeader({ title, trailing, className }: SectionHeaderProps
 }
 
 /** A small upper-case title above a group of rows or controls. */
-export function SectionLabel({ title, className }: Omit<SectionHeaderProps, 'trailing'>): ReactNode {
+export function SectionLabel({
+  title,
+  className,
+}: Omit<SectionHeaderProps, 'trailing'>): ReactNode {
   return (
     <Text role="heading" variant="overline" color="onSurfaceMuted" className={className}>
       {title}

@@ -11,10 +11,18 @@ interface SectionTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SectionTabs<Value extends string>({ options, value, onChange }: SectionTabsProps<Value>): ReactNode {
+export function SectionTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SectionTabsProps<Value>): ReactNode {
   return (
     <View role="tablist" className="border-b border-border">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow justify-between gap-3 px-screenMargin">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-between gap-3 px-screenMargin"
+      >
         {options.map(option => {
           const isSelected = option.value === value;
           return (
@@ -26,7 +34,10 @@ export function SectionTabs<Value extends string>({ options, value, onChange }: 
                 playSelectionHaptic();
                 onChange(option.value);
               }}
-              className={clsx('min-h-touchTarget min-w-touchTarget items-center justify-center border-b-2', isSelected ? 'border-accent' : 'border-transparent')}
+              className={clsx(
+                'min-h-touchTarget min-w-touchTarget items-center justify-center border-b-2',
+                isSelected ? 'border-accent' : 'border-transparent',
+              )}
             >
               <Text variant="label" color={isSelected ? 'accentLight' : 'onSurfaceMuted'}>
                 {option.label}

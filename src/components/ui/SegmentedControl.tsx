@@ -25,9 +25,18 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string | number | null>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control border border-border bg-surface px-0.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-control border border-border bg-surface px-0.5"
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         const idleColor = option.isDisabled ? 'onSurfaceMuted' : 'onSurfaceVariant';
@@ -44,11 +53,26 @@ export function SegmentedControl<Value extends string | number | null>({ label, 
             }}
             className="min-h-touchTarget shrink grow px-0.5 py-1"
           >
-            <View className={clsx('grow flex-row items-center justify-center gap-1.5 rounded-tile px-2', isSelected && 'bg-onSurface')}>
-              <Text variant="smallStrong" color={isSelected ? 'background' : idleColor} className="shrink text-center">
+            <View
+              className={clsx(
+                'grow flex-row items-center justify-center gap-1.5 rounded-tile px-2',
+                isSelected && 'bg-onSurface',
+              )}
+            >
+              <Text
+                variant="smallStrong"
+                color={isSelected ? 'background' : idleColor}
+                className="shrink text-center"
+              >
                 {option.label}
               </Text>
-              {option.icon && <Icon icon={option.icon} size="small" color={isSelected ? 'background' : option.iconColor} />}
+              {option.icon && (
+                <Icon
+                  icon={option.icon}
+                  size="small"
+                  color={isSelected ? 'background' : option.iconColor}
+                />
+              )}
             </View>
           </Touchable>
         );

@@ -53,7 +53,14 @@ export function Sheet({ isOpen, onClose, title, trailing, children }: SheetProps
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} className="gap-2 px-screenMargin" style={{ paddingBottom: bottomInset + 8 }}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="gap-2 px-screenMargin"
+          style={{ paddingBottom: bottomInset + 8 }}
+        >
           <SectionHeader title={title} trailing={trailing} />
           {children}
         </View>

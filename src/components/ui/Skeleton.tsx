@@ -3,7 +3,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { getTint, motion, type ColorName } from '@/theme/tokens';
 
 /** A highlight that crosses its parent repeatedly. Reanimated stops it under Reduce Motion. */
@@ -12,7 +17,9 @@ export function Sweep({ color, opacity }: { color: ColorName; opacity: number })
   useEffect(() => {
     offsetPercent.set(withRepeat(withTiming(100, { duration: motion.skeletonSweepMs }), -1));
   }, [offsetPercent]);
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${offsetPercent.get()}%` }] }));
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${offsetPercent.get()}%` }],
+  }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>
       <LinearGradient
@@ -35,7 +42,13 @@ export function Skeleton({ className }: { className: string }): ReactNode {
 }
 
 /** Announces its skeleton blocks as one loading indicator. */
-export function LoadingPlaceholder({ children, className }: { children: ReactNode; className?: string }): ReactNode {
+export function LoadingPlaceholder({
+  children,
+  className,
+}: {
+  children: ReactNode;
+  className?: string;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className={className}>
@@ -45,7 +58,13 @@ export function LoadingPlaceholder({ children, className }: { children: ReactNod
 }
 
 /** The loading state of a list whose rows have an image and three lines of text. */
-export function ListSkeleton({ rowCount = 5, className }: { rowCount?: number; className?: string }): ReactNode {
+export function ListSkeleton({
+  rowCount = 5,
+  className,
+}: {
+  rowCount?: number;
+  className?: string;
+}): ReactNode {
   return (
     <LoadingPlaceholder className={clsx('gap-5 py-3', className)}>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -12,10 +12,23 @@ export function Stars({ rating }: { rating: number }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   return (
-    <View accessible role="img" aria-label={t('rating.outOfFive', { rating: formatNumber(rating) })} className="flex-row gap-0.5">
+    <View
+      accessible
+      role="img"
+      aria-label={t('rating.outOfFive', { rating: formatNumber(rating) })}
+      className="flex-row gap-0.5"
+    >
       {STAR_VALUES.map(value => {
         const isFilled = value <= Math.round(rating);
-        return <Icon key={value} icon={Star} size="small" color={isFilled ? 'accentLight' : 'borderStrong'} isFilled={isFilled} />;
+        return (
+          <Icon
+            key={value}
+            icon={Star}
+            size="small"
+            color={isFilled ? 'accentLight' : 'borderStrong'}
+            isFilled={isFilled}
+          />
+        );
       })}
     </View>
   );

@@ -21,9 +21,18 @@ interface SwitchProps {
 }
 
 /** A labelled switch. The whole row is the touch target. */
-export function Switch({ label, isOn, onChange, icon, iconColor = 'accent', className }: SwitchProps): ReactNode {
+export function Switch({
+  label,
+  isOn,
+  onChange,
+  icon,
+  iconColor = 'accent',
+  className,
+}: SwitchProps): ReactNode {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.selectionMs }) }],
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.selectionMs }) },
+    ],
   }));
   return (
     <Touchable
@@ -39,7 +48,12 @@ export function Switch({ label, isOn, onChange, icon, iconColor = 'accent', clas
       <Text variant="label" className="shrink grow">
         {label}
       </Text>
-      <View className={clsx('h-7 w-11.5 justify-center rounded-full px-1', isOn ? 'bg-accent' : 'bg-borderStrong')}>
+      <View
+        className={clsx(
+          'h-7 w-11.5 justify-center rounded-full px-1',
+          isOn ? 'bg-accent' : 'bg-borderStrong',
+        )}
+      >
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </Touchable>

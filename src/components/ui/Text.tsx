@@ -19,7 +19,12 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading2: 1.6,
 };
 
-export function Text({ variant = 'body', color = 'onSurface', style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color = 'onSurface',
+  style,
+  ...props
+}: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}

@@ -12,9 +12,17 @@ interface TextButtonProps {
 }
 
 /** A gold text action with a full-size touch target. */
-export function TextButton({ label, onPress, color = 'accentLight', className }: TextButtonProps): ReactNode {
+export function TextButton({
+  label,
+  onPress,
+  color = 'accentLight',
+  className,
+}: TextButtonProps): ReactNode {
   return (
-    <Touchable onPress={() => onPress()} className={clsx('min-h-touchTarget min-w-touchTarget justify-center', className)}>
+    <Touchable
+      onPress={() => onPress()}
+      className={clsx('min-h-touchTarget min-w-touchTarget justify-center', className)}
+    >
       <Text variant="buttonCompact" color={color}>
         {label}
       </Text>

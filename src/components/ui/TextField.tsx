@@ -10,13 +10,27 @@ export interface TextFieldProps extends InputProps, Omit<FieldProps, 'children'>
   trailing?: ReactNode;
 }
 
-export function TextField({ label, note, error, trailing, onFocus, onBlur, multiline, className, style, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  note,
+  error,
+  trailing,
+  onFocus,
+  onBlur,
+  multiline,
+  className,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-borderStrong';
   return (
     <Field label={label} note={note} error={error}>
       <View
-        className={clsx('flex-row items-center rounded-control border bg-surface', error ? 'border-danger' : validBorderClass)}
+        className={clsx(
+          'flex-row items-center rounded-control border bg-surface',
+          error ? 'border-danger' : validBorderClass,
+        )}
         style={isFocused && !error && styles.halo}
       >
         <Input

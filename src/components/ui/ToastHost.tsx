@@ -10,7 +10,11 @@ import type { ToastOptions } from './toast';
 function renderPill({ text1, props, hide, isVisible }: ToastConfigParams<ToastOptions>): ReactNode {
   const { icon, action } = props;
   return (
-    <View role="status" aria-hidden={!isVisible} className="mx-floatingMargin min-h-touchTarget flex-row items-center gap-2.5 rounded-card bg-onSurface px-5">
+    <View
+      role="status"
+      aria-hidden={!isVisible}
+      className="mx-floatingMargin min-h-touchTarget flex-row items-center gap-2.5 rounded-card bg-onSurface px-5"
+    >
       {icon && <Icon icon={icon} color="background" />}
       <Text variant="label" color="background" className="shrink py-2.5">
         {text1}

@@ -24,7 +24,12 @@ interface EdgeFadeProps {
 }
 
 /** Fades one edge of its parent into a color. */
-export function EdgeFade({ edge, height, color = 'background', opacity = 1 }: EdgeFadeProps): ReactNode {
+export function EdgeFade({
+  edge,
+  height,
+  color = 'background',
+  opacity = 1,
+}: EdgeFadeProps): ReactNode {
   const edgeY = edge === 'top' ? 0 : 1;
   return (
     <LinearGradient

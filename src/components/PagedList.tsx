@@ -1,0 +1,72 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { colors } from '@/theme/tokens';
+import { LoadError } from './LoadError';
+import { ListSkeleton } from './ui/Skeleton';
+import { TextButton } from './ui/TextButton';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'ListEmptyComponent'> {
+  query: UseInfiniteQueryResult<unknown, unknown>;
+  /** Shown when the query has loaded and `data` is empty. */
+  emptyState: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A list over an infinite query, with endless paging, pull to refresh and every loading state. */
+export function PagedList<Item>({
+  query,
+  emptyState,
+  ListFooterComponent,
+  ...listProps
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage(): void {
+    // Joins a running request instead of restarting it.
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (query.data) return emptyState;
+    return query.isError ? <LoadError query={query} /> : <ListSkeleton />;
+  }
+
+  function renderNextPageState(): ReactElement {
+    if (query.isFetchingNextPage) return <ListSkeleton rowCount={1} />;
+    return (
+      <TextButton label={t('common.showMore')} onPress={loadNextPage} className="self-center" />
+    );
+  }
+
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // The default keeps the old first row in view, which hides rows added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={query.hasNextPage ? renderNextPageState() : ListFooterComponent}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { VenueSummary } from '@/api/generated/types.gen';
+import { useFormat } from '@/i18n/useFormat';
+import { ContentText } from './ContentText';
+import { MediaImage } from './MediaImage';
+import { RatingLine } from './RatingLine';
+import { VenueTypeLabel } from './TypeLabel';
+import { Text } from './ui/Text';
+import { Touchable } from './ui/Touchable';
+
+interface VenueRowProps {
+  venue: VenueSummary;
+  distanceKm?: number | null;
+  onPress: (venue: VenueSummary) => void;
+}
+
+export const VenueRow = memo(function VenueRow({
+  venue,
+  distanceKm = null,
+  onPress,
+}: VenueRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  return (
+    <Touchable onPress={() => onPress(venue)} className="flex-row items-center gap-3.5 py-2.5">
+      <MediaImage
+        mediaKey={venue.coverKey}
+        size="thumbnail"
+        className="h-20 w-20 rounded-thumbnail"
+      />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-center justify-between gap-2">
+          <VenueTypeLabel type={venue.type} />
+          {distanceKm !== null && (
+            <Text variant="small" color="onSurfaceVariant">
+              {formatDistance(distanceKm)}
+            </Text>
+          )}
+        </View>
+        <ContentText value={venue.name} variant="heading3" numberOfLines={2} />
+        <RatingLine venue={venue} details={[venue.hasTour && t('common.tour')]} />
+      </View>
+    </Touchable>
+  );
+});

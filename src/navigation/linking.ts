@@ -1,0 +1,39 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { APP_LINK_PREFIX } from '@/components/links/shareLink';
+import type { RootStackParamList } from './types';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: [APP_LINK_PREFIX],
+  config: {
+    // A linked screen opens above the tabs, so that Back stays inside the app.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Map: '',
+          Events: 'events',
+          Heritage: 'heritage',
+          Favorites: 'favorites',
+          Profile: 'profile',
+        },
+      },
+      Venue: 'venues/:venueId',
+      VenueEvents: 'venues/:venueId/events',
+      VenueReviews: 'venues/:venueId/reviews',
+      ReviewEditor: 'venues/:venueId/review',
+      Event: 'events/:eventId',
+      Article: 'articles/:articleId',
+      Tour: 'tours/:tourId',
+      SignIn: 'sign-in',
+      Settings: 'settings',
+      About: 'about',
+      Editor: 'editor',
+      Moderation: 'editor/moderation',
+      Spreadsheets: 'editor/spreadsheets/:kind',
+      VenueForm: 'editor/venue/:id?',
+      EventForm: 'editor/event/:id?',
+      TourForm: 'editor/tour/:id?',
+      ArticleForm: 'editor/article/:id?',
+    },
+  },
+};
