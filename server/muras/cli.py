@@ -6,10 +6,12 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from muras.accounts.commands import create_editor, set_account_role
 from muras.app import create_api
 from muras.errors import ApplicationError, StartupError
 from muras.migration import SERVER_DIRECTORY, apply_migrations, check_database
 from muras.settings import DatabaseSettings, Settings, load_settings
+from muras.worker import run_worker
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
@@ -19,6 +21,9 @@ cli = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+cli.command("worker")(run_worker)
+cli.command("create-editor")(create_editor)
+cli.command("set-role")(set_account_role)
 
 
 @cli.command("migrate")
