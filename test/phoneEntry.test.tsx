@@ -1,0 +1,14 @@
+import { render, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+
+jest.mock('../global.css', () => ({}));
+
+it('starts the phone entry with its native adapters on the Map tab', async () => {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../index');
+  const Root = registerComponent.mock.calls[0][1]();
+
+  render(<Root />);
+
+  expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+});
