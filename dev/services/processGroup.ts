@@ -11,6 +11,7 @@ export interface ProcessGroup {
   completion: Promise<boolean>;
   /** Resolves with true once all `urls` answer 200, or with false if the processes end first. */
   waitForUrls: (urls: string[]) => Promise<boolean>;
+  isRunning: () => boolean;
   stop: () => Promise<void>;
 }
 
@@ -45,6 +46,7 @@ export function startProcessGroup(
 
   return {
     completion,
+    isRunning: () => isRunning,
     async waitForUrls(urls) {
       const deadline = Date.now() + STARTUP_TIMEOUT_MS;
       while (isRunning) {

@@ -52,6 +52,7 @@ export async function startStack(loadData: () => void): Promise<() => Promise<vo
   );
 
   async function stopStack(): Promise<void> {
+    if (!processes.isRunning()) console.error(`The server ended early. See ${serverLogPath}`);
     await processes.stop();
     inbox.close();
     previewServer.close();
