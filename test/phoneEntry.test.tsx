@@ -6,7 +6,7 @@ jest.mock('../global.css', () => ({}));
 it('starts the phone entry with its native adapters on the Map tab', async () => {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../index');
-  const Root = registerComponent.mock.calls[0][1]();
+  const Root = registerComponent.mock.lastCall[1]();
 
   render(<Root />);
 
