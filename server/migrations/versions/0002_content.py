@@ -17,10 +17,13 @@ CREATE_REVISION_FUNCTION = """
 """
 
 # Deferred to the commit, so that the revision's row lock is taken last and cannot deadlock.
-CREATE_REVISION_TRIGGER = """
+CREATE_REVISION_TRIGGERS = """
     CREATE CONSTRAINT TRIGGER advance_catalog_revision
     AFTER INSERT OR UPDATE OR DELETE ON {table} DEFERRABLE INITIALLY DEFERRED
-    FOR EACH ROW EXECUTE FUNCTION advance_catalog_revision()
+    FOR EACH ROW EXECUTE FUNCTION advance_catalog_revision();
+
+    CREATE TRIGGER advance_catalog_revision_on_truncate AFTER TRUNCATE ON {table}
+    EXECUTE FUNCTION advance_catalog_revision()
 """
 
 
@@ -156,7 +159,7 @@ def upgrade() -> None:
     op.execute("INSERT INTO catalog_revision VALUES (1, txid_current())")
     op.execute(CREATE_REVISION_FUNCTION)
     for table in ("venues", "tours"):
-        op.execute(CREATE_REVISION_TRIGGER.format(table=table))
+        op.execute(CREATE_REVISION_TRIGGERS.format(table=table))
 
 
 def downgrade() -> None:

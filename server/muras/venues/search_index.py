@@ -20,7 +20,7 @@ class Matches(NamedTuple):
 
     exact: set[int]
     prefix: set[int]
-    typo: set[int]
+    approximate: set[int]
 
 
 def build_phrase_key(words: Iterable[str]) -> str:
@@ -69,15 +69,12 @@ class SearchIndex:
     def _match_word(self, word: str) -> Matches:
         forms = list_word_forms(word)
         exact = self._collect_documents(forms)
-        prefix = self._collect_documents(
-            match for form in forms for match in self._find_completions(form)
-        )
-        if len(word) < MIN_TYPO_WORD_LENGTH or not word.isalpha():
-            return Matches(exact, prefix, prefix)
-        typo = self._collect_documents(
-            match for form in forms for match in self._find_corrections(form)
-        )
-        return Matches(exact, prefix, prefix | typo)
+        prefix = exact | self._collect_documents(self._find_completions(word))
+        # A romanized prefix is only approximate: "манас" becomes the start of "manash".
+        similar_words = self._find_completions(romanize_word(word))
+        if len(word) >= MIN_TYPO_WORD_LENGTH and word.isalpha():
+            similar_words += [match for form in forms for match in self._find_corrections(form)]
+        return Matches(exact, prefix, prefix | self._collect_documents(similar_words))
 
     def _collect_documents(self, words: Iterable[str]) -> set[int]:
         return set().union(*(self._documents_by_word.get(word, ()) for word in words))

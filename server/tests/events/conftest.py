@@ -1,0 +1,16 @@
+from datetime import datetime
+
+import pytest
+
+from tests.factories.venues import create_venue
+
+
+@pytest.fixture
+def venue(db):
+    return create_venue(db)
+
+
+@pytest.fixture
+def frozen_clock(time_machine):
+    """Monday 4 January 2027, 02:00 in Bishkek, when it is still Sunday in UTC."""
+    time_machine.move_to(datetime.fromisoformat("2027-01-03T20:00Z"), tick=False)
