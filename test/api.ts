@@ -5,6 +5,7 @@ import AxiosMockAdapter from 'axios-mock-adapter';
 import { axiosInstance } from '@/api/client';
 import { API_URL } from '@/api/config';
 import type { ErrorCode, ErrorDetails } from '@/api/generated/types.gen';
+import { installFakeWebSocket } from './webSocket';
 
 /** Use with `matchPath`: `mockApi.onGet(matchPath('/venues')).reply(200, createPage([venue]))`. */
 export const mockApi = new AxiosMockAdapter(axiosInstance);
@@ -40,5 +41,6 @@ export function setOffline(isOffline: boolean): void {
 
 export function resetApi(): void {
   mockApi.reset();
+  installFakeWebSocket();
   onlineManager.setOnline(true);
 }

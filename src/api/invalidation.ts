@@ -1,8 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { OperationId } from './operations';
+import type { OperationId, OperationKey } from './operations';
 import { getOperationKey } from './operations';
 
-export type EntityType = 'venue' | 'event' | 'tour' | 'article';
+export const ENTITY_TYPES = ['venue', 'event', 'tour', 'article'] as const;
+
+export type EntityType = (typeof ENTITY_TYPES)[number];
+
+/** A null `entityId` stands for any number of records of the type. */
+export type EntityChange = { entityType: EntityType; entityId: string | null };
 
 /**
  * The operations whose responses contain an entity type. Reads of a single editor record are
@@ -43,10 +48,26 @@ export function invalidateOperations(
   });
 }
 
+function isAffected(key: OperationKey, { entityType, entityId }: EntityChange): boolean {
+  // A newer server may announce a type that this version does not know.
+  if (!OPERATIONS_BY_ENTITY_TYPE[entityType]?.includes(key._id)) return false;
+  const requestedId = key.path?.[`${entityType}Id`];
+  return entityId === null || requestedId === undefined || requestedId === entityId;
+}
+
+export function invalidateChanges(queryClient: QueryClient, changes: EntityChange[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => {
+      const key = getOperationKey(queryKey);
+      return key !== null && changes.some(change => isAffected(key, change));
+    },
+  });
+}
+
 export function invalidateEntityTypes(
   queryClient: QueryClient,
-  entityTypes: EntityType[],
+  entityTypes: readonly EntityType[],
 ): Promise<void> {
-  const operationIds = entityTypes.flatMap(entityType => OPERATIONS_BY_ENTITY_TYPE[entityType]);
-  return invalidateOperations(queryClient, operationIds);
+  const changes = entityTypes.map(entityType => ({ entityType, entityId: null }));
+  return invalidateChanges(queryClient, changes);
 }

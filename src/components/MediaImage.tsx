@@ -2,13 +2,16 @@ import { clsx } from 'clsx';
 import type { ImageContentFit } from 'expo-image';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import type { MediaSize } from '@/api/media';
-import type { StorageKind } from '@/offline/useMediaFile';
-import { useMediaFile } from '@/offline/useMediaFile';
+import type { StorageKind } from '@/offline/storage/names';
+import { useImageUri } from '@/offline/useImageUri';
+import { getAuthorizationHeader, useSessionStore } from '@/stores/session';
 import { motion } from '@/theme/tokens';
 import { ImagePlaceholder } from './ImagePlaceholder';
+import { useImageFailure } from './useImageFailure';
 
 type MediaImageProps = {
   mediaKey: string | null | undefined;
@@ -25,27 +28,48 @@ type MediaImageProps = {
   isPrivate?: boolean;
 };
 
+/** Draws a server image from the file cache, and a grey placeholder when there is none. */
 export function MediaImage({
   mediaKey,
   size,
   className,
   style,
   contentFit = 'cover',
+  label,
   kind = 'venue',
+  isPrivate = false,
 }: MediaImageProps): ReactNode {
-  const file = useMediaFile(mediaKey ? { key: mediaKey, size, kind } : null);
+  const image = mediaKey ? { key: mediaKey, size, kind, isPrivate } : null;
+  const { data: uri, dataUpdatedAt, isError } = useImageUri(image);
+  const { hasFailed, imageListeners } = useImageFailure(uri, dataUpdatedAt);
+  const authorization = useSessionStore(() => (isPrivate ? getAuthorizationHeader() : null));
+  const source = useMemo(
+    () => ({ uri, headers: authorization ? { Authorization: authorization } : undefined }),
+    [uri, authorization],
+  );
+  const isUnavailable = !image || hasFailed || (isError && !uri);
+
   return (
-    <View className={clsx('overflow-hidden bg-surfaceRaised', className)} style={style}>
-      {file.data && (
+    <View
+      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      className={clsx('overflow-hidden', contentFit === 'cover' && 'bg-surfaceRaised', className)}
+      style={style}
+    >
+      {isUnavailable && <ImagePlaceholder />}
+      {!isUnavailable && uri && (
         <Image
-          source={{ uri: file.data }}
+          testID="media-image"
+          alt=""
+          source={source}
           recyclingKey={mediaKey}
+          // The file cache is the only copy on disk, so that its limit and Clear cover everything.
+          cachePolicy={isPrivate ? 'none' : 'memory'}
           contentFit={contentFit}
           transition={motion.selectionMs}
           style={StyleSheet.absoluteFill}
+          {...imageListeners}
         />
       )}
-      {!file.data && (!mediaKey || file.isError) && <ImagePlaceholder />}
     </View>
   );
 }

@@ -13,7 +13,7 @@ export function useRequireConnection(): RequireConnection {
   const isOffline = useIsOffline();
   return action =>
     (...args) => {
-      if (isOffline) showToast({ message: t('offline.needsConnection'), icon: WifiOff });
+      if (isOffline) showToast(t('connection.required'), { icon: WifiOff });
       else action(...args);
     };
 }

@@ -1,31 +1,43 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 import { useAdapters } from '@/adapters/context';
-import { useSessionStore } from '@/stores/session';
 import { watchConnectivity } from './connectivity';
-import { createQueryClient } from './queryClient';
-import { restoreSession, saveSession } from './sessionPersistence';
-import { reportStorageFailure } from './storageFailure';
-import { deleteOtherUsersData } from './userData';
+import { watchForeground } from './foreground';
+import { watchLiveUpdates } from './liveUpdates';
+import { createOfflineStorage, OfflineStorageContext } from './offlineStorage';
+import { createQueryClient } from './queries/queryClient';
+import { restoreSession, watchSession } from './sessionLifecycle';
+import { reportStorageFailure } from './storage/failure';
 
-/** Provides server data and the session. Renders `children` once the session is restored. */
+/** Provides server data, stored or live. Renders `children` once the session is restored. */
 export function DataProvider({ children }: PropsWithChildren): ReactNode {
   const { fileStore, secureStorage } = useAdapters();
-  const [queryClient] = useState(createQueryClient);
+  const [storage] = useState(() => createOfflineStorage(fileStore));
+  const [queryClient] = useState(() => createQueryClient(storage));
   const [isRestored, setIsRestored] = useState(false);
 
-  useEffect(() => watchConnectivity(), []);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
   useEffect(() => {
     void restoreSession(secureStorage)
       .catch(reportStorageFailure)
       .then(() => setIsRestored(true));
-    return useSessionStore.subscribe(state => {
-      saveSession(secureStorage, state).catch(reportStorageFailure);
-      deleteOtherUsersData(fileStore, state.dataOwnerId).catch(reportStorageFailure);
-    });
-  }, [fileStore, secureStorage]);
+  }, [secureStorage]);
+  useEffect(() => {
+    if (isRestored) return watchSession({ secureStorage, fileStore, storage, queryClient });
+  }, [isRestored, secureStorage, fileStore, storage, queryClient]);
 
-  return <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>;
+  useEffect(() => watchConnectivity(), []);
+  useEffect(() => watchForeground(), []);
+  useEffect(() => watchLiveUpdates(queryClient), [queryClient]);
+  useEffect(
+    () => onlineManager.subscribe(isOnline => isOnline && storage.downloads.resumeInterrupted()),
+    [storage],
+  );
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return (
+    <OfflineStorageContext value={storage}>
+      <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>
+    </OfflineStorageContext>
+  );
 }
