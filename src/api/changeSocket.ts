@@ -12,7 +12,10 @@ type ChangeSocketListeners = {
 
 /** `random`, from 0 to 1, spreads the reconnections of all clients after a server restart. */
 export function getReconnectDelayMs(failureCount: number, random: number): number {
-  const backoffMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  const backoffMs = Math.min(
+    INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount,
+    MAX_RECONNECT_DELAY_MS,
+  );
   return (backoffMs * (1 + random)) / 2;
 }
 

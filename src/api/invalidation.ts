@@ -38,6 +38,15 @@ const OPERATIONS_BY_ENTITY_TYPE: Record<EntityType, OperationId[]> = {
   article: ['listArticles', 'getArticle', 'listEditorArticles', 'getEditorCounts'],
 };
 
+/** The type of the record that `id` in an operation's path names. */
+const SINGLE_RECORD_OPERATIONS: Partial<Record<OperationId, EntityType>> = {
+  getVenue: 'venue',
+  listVenueReviews: 'venue',
+  getEvent: 'event',
+  getTour: 'tour',
+  getArticle: 'article',
+};
+
 /** Refetches the operations' open queries, plain or infinite, and marks the others stale. */
 export function invalidateOperations(
   queryClient: QueryClient,
@@ -51,11 +60,14 @@ export function invalidateOperations(
 function isAffected(key: OperationKey, { entityType, entityId }: EntityChange): boolean {
   // A newer server may announce a type that this version does not know.
   if (!OPERATIONS_BY_ENTITY_TYPE[entityType]?.includes(key._id)) return false;
-  const requestedId = key.path?.[`${entityType}Id`];
-  return entityId === null || requestedId === undefined || requestedId === entityId;
+  const isAboutOneRecord = SINGLE_RECORD_OPERATIONS[key._id] === entityType;
+  return entityId === null || !isAboutOneRecord || key.path?.id === entityId;
 }
 
-export function invalidateChanges(queryClient: QueryClient, changes: EntityChange[]): Promise<void> {
+export function invalidateChanges(
+  queryClient: QueryClient,
+  changes: EntityChange[],
+): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) => {
       const key = getOperationKey(queryKey);

@@ -1,6 +1,5 @@
 import { API_URL } from './config';
-
-export type MediaSize = 'thumbnail' | 'preview' | 'full';
+import type { MediaSize } from './generated/types.gen';
 
 export function getMediaUrl(key: string, size: MediaSize): string {
   return `${API_URL}/media/${encodeURIComponent(key)}?size=${size}`;

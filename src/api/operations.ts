@@ -1,12 +1,13 @@
 import type { QueryKey } from '@tanstack/react-query';
+import type * as sdk from './generated/sdk.gen';
 
-export type OperationId = string;
+export type OperationId = keyof typeof sdk;
 
 /** The single element of a generated query key. */
 export type OperationKey = {
   _id: OperationId;
   _infinite?: boolean;
-  path?: Record<string, string>;
+  path?: { id?: string };
   query?: Record<string, unknown>;
 };
 

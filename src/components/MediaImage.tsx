@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
-import type { MediaSize } from '@/api/media';
+import type { MediaSize } from '@/api/generated/types.gen';
 import type { StorageKind } from '@/offline/storage/names';
 import { useImageUri } from '@/offline/useImageUri';
 import { getAuthorizationHeader, useSessionStore } from '@/stores/session';
@@ -51,7 +51,9 @@ export function MediaImage({
 
   return (
     <View
-      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       className={clsx('overflow-hidden', contentFit === 'cover' && 'bg-surfaceRaised', className)}
       style={style}
     >

@@ -8,6 +8,7 @@ import { watchLiveUpdates } from './liveUpdates';
 import { createOfflineStorage, OfflineStorageContext } from './offlineStorage';
 import { createQueryClient } from './queries/queryClient';
 import { restoreSession, watchSession } from './sessionLifecycle';
+import { SessionUserSync } from './SessionUserSync';
 import { reportStorageFailure } from './storage/failure';
 
 /** Provides server data, stored or live. Renders `children` once the session is restored. */
@@ -37,7 +38,10 @@ export function DataProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <OfflineStorageContext value={storage}>
-      <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <SessionUserSync />
+        {isRestored && children}
+      </QueryClientProvider>
     </OfflineStorageContext>
   );
 }

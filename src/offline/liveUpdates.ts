@@ -45,7 +45,10 @@ export function watchLiveUpdates(queryClient: QueryClient): () => void {
   }
 
   updateSocket();
-  const unsubscribers = [focusManager.subscribe(updateSocket), onlineManager.subscribe(updateSocket)];
+  const unsubscribers = [
+    focusManager.subscribe(updateSocket),
+    onlineManager.subscribe(updateSocket),
+  ];
   return () => {
     unsubscribers.forEach(unsubscribe => unsubscribe());
     clearTimeout(batchTimer);

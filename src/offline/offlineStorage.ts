@@ -49,7 +49,8 @@ export async function measureStorageUsage({ items, files }: OfflineStorage): Pro
 
 /** Deletes the cache and the downloads. The settings, the session and drafts are elsewhere. */
 export async function clearOfflineStorage(storage: OfflineStorage): Promise<void> {
-  for (const { target } of await storage.downloadList.list()) await storage.downloads.remove(target);
+  for (const { target } of await storage.downloadList.list())
+    await storage.downloads.remove(target);
   await storage.files.removeMatching(() => true);
   await storage.items.clear();
 }

@@ -32,11 +32,12 @@ async function resolveImageUri(
 export function useImageUri(image: ImageRequest | null): UseQueryResult<string> {
   const { media } = useOfflineStorage();
   const queryClient = useQueryClient();
-  return useQuery({
+  return useQuery<string>({
     queryKey: ['imageUri', image?.key, image?.size, image?.isPrivate],
     queryFn: image ? ({ signal }) => resolveImageUri(media, image, signal) : skipToken,
     // The list that led here has usually shown the thumbnail already.
-    placeholderData: () => queryClient.getQueryData<string>(['imageUri', image?.key, 'thumbnail', false]),
+    placeholderData: () =>
+      queryClient.getQueryData<string>(['imageUri', image?.key, 'thumbnail', false]),
     // Each display and each reconnection checks the file again and marks it as viewed.
     staleTime: 0,
   });

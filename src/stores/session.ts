@@ -1,16 +1,5 @@
 import { create } from 'zustand';
-
-type User = {
-  id: string;
-  email: string;
-  displayName: string;
-  role: 'visitor' | 'editor';
-  language: 'ru' | 'ky' | 'en';
-  createdAt: string;
-  hasPassword: boolean;
-  isSuspended: boolean;
-};
-type Session = { token: string; user: User };
+import type { Session, User } from '@/api/generated/types.gen';
 
 export type SessionState = {
   session: Session | null;

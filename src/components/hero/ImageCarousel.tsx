@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
-import type { StorageKind } from '@/offline/useMediaFile';
+import type { StorageKind } from '@/offline/storage/names';
 import { ImagePlaceholder } from '../ImagePlaceholder';
 import { MediaImage } from '../MediaImage';
 import { PhotoViewer } from '../photoViewer/PhotoViewer';

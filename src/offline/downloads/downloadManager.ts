@@ -21,15 +21,14 @@ type DownloadJob = {
 };
 
 type DownloadsState = {
-  /** Null until `refresh` has read the manifests. */
-  statuses: DownloadStatus[] | null;
+  statuses: DownloadStatus[];
   /** Has an entry for each running download, by download id. */
   progress: Record<string, DownloadProgress | undefined>;
 };
 
 /** Runs downloads independently of any screen, and publishes their state in `store`. */
 export class DownloadManager {
-  readonly store = createStore<DownloadsState>(() => ({ statuses: null, progress: {} }));
+  readonly store = createStore<DownloadsState>(() => ({ statuses: [], progress: {} }));
   /** Running and interrupted jobs, by download id. An interrupted job's signal is aborted. */
   private readonly jobs = new Map<string, DownloadJob>();
   private readonly enqueue = pLimit(1);
@@ -65,7 +64,8 @@ export class DownloadManager {
 
   resumeInterrupted(): void {
     for (const job of [...this.jobs.values()]) {
-      if (job.controller.signal.aborted) void this.run({ ...job, controller: new AbortController() });
+      if (job.controller.signal.aborted)
+        void this.run({ ...job, controller: new AbortController() });
     }
   }
 

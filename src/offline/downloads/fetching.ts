@@ -11,7 +11,7 @@ const MAX_PAGE_SIZE = 100;
 export async function fetchBundle(target: DownloadTarget): Promise<DownloadBundle> {
   const response = await ('region' in target
     ? getRegionBundle({ path: target })
-    : getVenueBundle({ path: target }));
+    : getVenueBundle({ path: { id: target.venueId } }));
   return response.data;
 }
 
@@ -21,7 +21,9 @@ async function fetchArticlePages(
   cursor?: string,
 ): Promise<Page<unknown>[]> {
   const { data } = await listArticles({ query: { section, cursor, limit: MAX_PAGE_SIZE }, signal });
-  const laterPages = data.nextCursor ? await fetchArticlePages(section, signal, data.nextCursor) : [];
+  const laterPages = data.nextCursor
+    ? await fetchArticlePages(section, signal, data.nextCursor)
+    : [];
   return [data, ...laterPages];
 }
 

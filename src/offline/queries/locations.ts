@@ -24,13 +24,14 @@ const ITEM_KINDS: Partial<Record<OperationKey['_id'], ItemReference['kind']>> = 
 
 export function locateItem({ _id, path }: OperationKey): ItemReference | null {
   const kind = ITEM_KINDS[_id];
-  const id = kind && path?.[`${kind}Id`];
-  return kind && id ? { kind, id } : null;
+  return kind && path?.id ? { kind, id: path.id } : null;
 }
 
 function hasOnlyFilters({ query = {} }: OperationKey, ...names: string[]): boolean {
   const allowedNames = [...NON_FILTER_PARAMETERS, ...names];
-  return Object.entries(query).every(([name, value]) => value == null || allowedNames.includes(name));
+  return Object.entries(query).every(
+    ([name, value]) => value == null || allowedNames.includes(name),
+  );
 }
 
 function locateEventList(key: OperationKey): ListLocation | null {
@@ -55,8 +56,10 @@ export function locateList(key: OperationKey, userId: string | null): ListLocati
       return hasOnlyFilters(key, 'section') ? { name, kind: 'article' } : null;
     }
     case 'listVenueReviews': {
-      const venueId = key.path?.venueId;
-      return venueId ? { name: getVenueReviewsName(venueId), kind: 'venue', maxPageCount: 1 } : null;
+      const venueId = key.path?.id;
+      return venueId
+        ? { name: getVenueReviewsName(venueId), kind: 'venue', maxPageCount: 1 }
+        : null;
     }
     case 'listFavorites':
     case 'listMyReviews':

@@ -35,7 +35,9 @@ export function createPersister(storage: OfflineStorage): QueryPersister {
       const storedData = await stored.read().catch(reportStorageFailure);
       if (storedData != null) {
         // A macrotask, so that the query has settled with the stored data before it refetches.
-        setTimeout(() => context.client.invalidateQueries({ queryKey: query.queryKey, exact: true }));
+        setTimeout(() =>
+          context.client.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+        );
         return storedData;
       }
     }

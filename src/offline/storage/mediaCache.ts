@@ -2,7 +2,7 @@ import { CanceledError } from 'axios';
 import pLimit from 'p-limit';
 import type { FileStore } from '@/adapters/fileStore';
 import { assertOnline } from '@/api/errors';
-import type { MediaSize } from '@/api/media';
+import type { MediaSize } from '@/api/generated/types.gen';
 import { getMediaUrl } from '@/api/media';
 import { runWithStallTimeout } from '@/api/stallTimeout';
 import type { FileCache } from './fileCache';

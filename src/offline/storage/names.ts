@@ -1,6 +1,6 @@
 /** The names under which items and files are stored. */
 import type { EntityType } from '@/api/invalidation';
-import type { MediaSize } from '@/api/media';
+import type { MediaSize } from '@/api/generated/types.gen';
 
 export const OFFLINE_DIRECTORY = 'offline';
 
