@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import englishPermissions from './assets/permissions/en.json';
 import kyrgyzPermissions from './assets/permissions/ky.json';
 import russianPermissions from './assets/permissions/ru.json';
@@ -10,6 +11,9 @@ const APPLICATION_ID = 'kg.muras.app';
 // The `background` token. Expo compiles only this file, so it cannot import src/theme/tokens.ts.
 const BACKGROUND_COLOR = '#0A0A0C';
 const MAPS_KEY_NAMES = ['GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_MAPS_IOS_API_KEY'];
+
+// `Linking.canOpenURL` sees only the schemes that the manifests declare. Route tries these.
+const MAP_APP_SCHEMES = ['dgis', 'yandexmaps', 'geo'];
 
 // Libraries and the project template declare these; the app uses none of them.
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -55,6 +59,18 @@ const permissionPlugins: [string, object][] = [
   ['expo-secure-store', { faceIDPermission: false }],
 ];
 
+const withMapAppQueries: ConfigPlugin = config =>
+  withAndroidManifest(config, manifestConfig => {
+    // The template's own query covers https.
+    manifestConfig.modResults.manifest.queries.push({
+      intent: MAP_APP_SCHEMES.map(scheme => ({
+        action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+        data: [{ $: { 'android:scheme': scheme } }],
+      })),
+    });
+    return manifestConfig;
+  });
+
 function checkReleaseSettings(environment: Environment): void {
   const apiUrl = environment.EXPO_PUBLIC_API_URL ?? '';
   const problems = MAPS_KEY_NAMES.filter(name => !environment[name]?.trim()).map(
@@ -98,7 +114,7 @@ export function createAppConfig(environment: Environment): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       buildNumber,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleDevelopmentRegion: 'ru' },
+      infoPlist: { CFBundleDevelopmentRegion: 'ru', LSApplicationQueriesSchemes: MAP_APP_SCHEMES },
     },
     plugins: [
       ...permissionPlugins,
@@ -119,5 +135,5 @@ export function createAppConfig(environment: Environment): ExpoConfig {
 }
 
 export default function getAppConfig(): ExpoConfig {
-  return createAppConfig(process.env);
+  return withMapAppQueries(createAppConfig(process.env));
 }

@@ -40,6 +40,17 @@ describe('the generated Android manifest', () => {
     },
   );
 
+  it('lets Route find the installed map apps', () => {
+    const intents = manifest.queries.flatMap(query => query.intent);
+
+    expect(intents.map(intent => intent.data[0].$['android:scheme'])).toEqual([
+      'https',
+      'dgis',
+      'yandexmaps',
+      'geo',
+    ]);
+  });
+
   it('holds the Android Maps key', () => {
     expect(manifest.application[0]['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'android-maps-key' },
@@ -61,6 +72,10 @@ describe('the generated Info.plist', () => {
 
   it.each(['ru', 'ky', 'en'])('has every permission text in %s', language => {
     expect(listUsageKeys(config.locales[language].ios)).toEqual(listUsageKeys(ios.infoPlist));
+  });
+
+  it('lets Route find the installed map apps', () => {
+    expect(ios.infoPlist.LSApplicationQueriesSchemes).toEqual(['dgis', 'yandexmaps', 'geo']);
   });
 
   it('holds the iOS Maps key', () => {
