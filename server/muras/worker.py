@@ -4,9 +4,11 @@ Tasks take no arguments: they find their work in PostgreSQL, so a lost or repeat
 """
 
 import asyncio
+import sys
 from collections.abc import Awaitable, Callable
 
-from celery.signals import setup_logging
+from celery.beat import EmbeddedService
+from celery.signals import setup_logging, worker_ready
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.tasks import delete_expired_credentials
@@ -56,20 +58,22 @@ def run_worker() -> None:
     app.conf.broker_connection_max_retries = None
 
     def schedule_job(name: str, job: Job, interval_seconds: int) -> None:
-        task = app.task(name=name)(lambda: asyncio.run(run_job(job, settings)))
+        """Run `job` at the start and then every `interval_seconds`."""
+
+        def run_task() -> None:
+            asyncio.run(run_job(job, settings))
+
+        task = app.task(run_task, name=name)
         app.add_periodic_task(interval_seconds, task.signature(), expires=interval_seconds)
+        worker_ready.connect(lambda **_: task.delay(), weak=False)
 
     schedule_job(PENDING_WORK_TASK, finish_pending_work, PENDING_WORK_INTERVAL_SECONDS)
     schedule_job(CLEANUP_TASK, delete_expired_records, CLEANUP_INTERVAL_SECONDS)
     setup_logging.connect(lambda **_: configure_logging(), weak=False)
-    app.Worker(
-        pool="solo",
-        beat=True,
-        # The default scheduler keeps a file in the working directory.
-        scheduler="celery.beat:Scheduler",
-        quiet=True,
-        redirect_stdouts=False,
-        without_gossip=True,
-        without_mingle=True,
-        without_heartbeat=True,
-    ).start()
+    worker = app.Worker(
+        pool="solo", quiet=True, without_gossip=True, without_mingle=True, without_heartbeat=True
+    )
+    # A thread cannot outlive a killed worker, and this scheduler class keeps no file.
+    EmbeddedService(app, thread=True, scheduler_cls="celery.beat:Scheduler").start()
+    worker.start()
+    sys.exit(worker.exitcode)
