@@ -1,6 +1,50 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { View } from 'react-native';
+import { HeroScreen } from '@/components/hero/HeroScreen';
+import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
+import { ImageCarousel } from '@/components/hero/ImageCarousel';
+import { LoadErrorScreen } from '@/components/LoadError';
+import { ShareVenueButton } from '@/features/venues/ShareVenueButton';
+import { useVenue } from '@/features/venues/useVenue';
+import { VenueActions } from '@/features/venues/VenueActions';
+import { VenueDetails } from '@/features/venues/VenueDetails';
+import { VenueHeading } from '@/features/venues/VenueHeading';
+import { useLocalize } from '@/i18n/localize';
+import type { ScreenProps } from '@/navigation/types';
 
-export function VenueScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+const HERO_HEIGHT = 452;
+
+export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
+  const { venueId } = route.params;
+  const { query, summary } = useVenue(venueId);
+  const localize = useLocalize();
+
+  if (!summary) {
+    return query.isError ? (
+      <LoadErrorScreen query={query} />
+    ) : (
+      <HeroSkeleton heroHeight={HERO_HEIGHT} />
+    );
+  }
+  const venue = query.data;
+  const coverKeys = summary.coverKey ? [summary.coverKey] : [];
+  return (
+    <HeroScreen
+      title={localize(summary.name).text}
+      heroHeight={HERO_HEIGHT}
+      hero={<ImageCarousel imageKeys={venue?.photoKeys ?? coverKeys} />}
+      actions={<ShareVenueButton venue={summary} />}
+    >
+      <View className="gap-4 px-screenMargin">
+        <VenueHeading venue={summary} />
+        <VenueActions
+          venue={summary}
+          tourId={venue?.tourId ?? null}
+          isLoading={query.isPending}
+          reviewButton={null}
+        />
+        <VenueDetails summary={summary} query={query} />
+      </View>
+    </HeroScreen>
+  );
 }

@@ -9,7 +9,7 @@ import { showToast } from '../ui/toast';
 import { buildRouteLinks, filterInstalledLinks } from './mapApps';
 import { openLink } from './openLink';
 
-async function copyCoordinates(destination: Coordinates): Promise<void> {
+export async function copyCoordinates(destination: Coordinates): Promise<void> {
   await setStringAsync(formatCoordinates(destination));
   showToast(t('route.copied'), { icon: Copy });
 }

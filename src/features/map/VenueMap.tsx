@@ -1,0 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapMarker, MapPadding } from '@/adapters/map';
+import { useAdapters } from '@/adapters/context';
+import type { VenueSummary } from '@/api/generated/types.gen';
+import type { Camera } from '@/geo/camera';
+import { useLocalize } from '@/i18n/localize';
+import { useMediaFile } from '@/offline/useMediaFile';
+import { useCoordinates } from '@/stores/location';
+import { ClusterMarker } from './markers/ClusterMarker';
+import { hasRoomForLabel } from './markers/labelPlacement';
+import { getRingSegments } from './markers/ringSegments';
+import { SELECTED_MARKER_ANCHOR, SelectedMarker } from './markers/SelectedMarker';
+import { shortenName } from './markers/shortenName';
+import { getVenueMarkerAnchor, VenueMarker } from './markers/VenueMarker';
+
+interface VenueMapProps {
+  venues: VenueSummary[];
+  selectedVenue: VenueSummary | undefined;
+  camera: Camera;
+  padding: MapPadding;
+  onVenuePress: (venue: VenueSummary, zoom: number) => void;
+  onClusterPress: (venues: VenueSummary[], zoom: number) => void;
+  onBackgroundPress: () => void;
+}
+
+export function VenueMap(props: VenueMapProps): ReactNode {
+  const { venues, selectedVenue, camera, onVenuePress, onClusterPress } = props;
+  const { ClusteredMap } = useAdapters().map;
+  const { t } = useTranslation();
+  const localize = useLocalize();
+  const [zoom, setZoom] = useState(camera.zoom);
+  const coverKey = selectedVenue?.coverKey;
+  const cover = useMediaFile(coverKey ? { key: coverKey, size: 'thumbnail', kind: 'venue' } : null);
+
+  function describeVenue({ name, type }: VenueSummary): string {
+    return `${localize(name).text}, ${t(`venueTypes.${type}`)}`;
+  }
+
+  function createVenueMarker(venue: VenueSummary): MapMarker {
+    const hasLabel = hasRoomForLabel(venue, venues, zoom);
+    const label = hasLabel ? shortenName(localize(venue.name).text) : null;
+    return {
+      view: <VenueMarker type={venue.type} label={label} />,
+      anchor: getVenueMarkerAnchor(hasLabel),
+      accessibilityLabel: describeVenue(venue),
+      appearanceKey: `${venue.type} ${label}`,
+      onPress: () => onVenuePress(venue, zoom),
+    };
+  }
+
+  function createClusterMarker(members: VenueSummary[]): MapMarker {
+    const segments = getRingSegments(members);
+    const venueCount = t('counts.venues', { count: members.length });
+    return {
+      view: <ClusterMarker venueCount={members.length} segments={segments} />,
+      anchor: { x: 0.5, y: 0.5 },
+      accessibilityLabel: t('map.clusterLabel', { venues: venueCount }),
+      appearanceKey: JSON.stringify([members.length, segments]),
+      onPress: () => onClusterPress(members, zoom),
+    };
+  }
+
+  function createSelectedMarker(venue: VenueSummary): MapMarker {
+    return {
+      view: <SelectedMarker venue={venue} />,
+      anchor: SELECTED_MARKER_ANCHOR,
+      accessibilityLabel: describeVenue(venue),
+      // The cover's download ends after the first snapshot.
+      appearanceKey: `${venue.type} ${cover.status} ${cover.data}`,
+    };
+  }
+
+  return (
+    <ClusteredMap
+      accessibilityLabel={t('map.label')}
+      camera={camera}
+      padding={props.padding}
+      points={venues}
+      createPointMarker={createVenueMarker}
+      createClusterMarker={createClusterMarker}
+      selection={
+        selectedVenue
+          ? { position: selectedVenue, marker: createSelectedMarker(selectedVenue) }
+          : null
+      }
+      userCoordinates={useCoordinates()}
+      isFocused={useIsFocused()}
+      onZoomChange={setZoom}
+      onPress={props.onBackgroundPress}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { VenueSummary } from '@/api/generated/types.gen';
+import { Divider } from '@/components/ui/Group';
+import { useTabListPadding } from '@/components/ui/insets';
+import { useDistanceKm } from '@/components/useDistanceKm';
+import { VenueRow } from '@/components/VenueRow';
+import { BISHKEK } from '@/geo/kyrgyzstan';
+import { useCoordinates } from '@/stores/location';
+import { sizes } from '@/theme/tokens';
+import type { VenueResults } from '../useVenueResults';
+import { sortByDistance } from './sortByDistance';
+import { VenueListPlaceholder } from './VenueListPlaceholder';
+
+/** By default, FlashList would scroll after the first visible row when the filters move it. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface RowProps {
+  venue: VenueSummary;
+  onPress: (venue: VenueSummary) => void;
+}
+
+function Row(props: RowProps): ReactNode {
+  return <VenueRow {...props} distanceKm={useDistanceKm(props.venue)} />;
+}
+
+interface VenueListProps {
+  venues: VenueSummary[];
+  results: VenueResults;
+  onVenuePress: (venue: VenueSummary) => void;
+}
+
+/** Lists `venues` nearest first; search results keep their rank. */
+export function VenueList({ venues, results, onVenuePress }: VenueListProps): ReactNode {
+  const { t } = useTranslation();
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  const paddingBottom = useTabListPadding();
+  const origin = useCoordinates() ?? BISHKEK;
+  const isRanked = results.searchText !== '';
+  const rows = useMemo(
+    () => (isRanked ? venues : sortByDistance(venues, origin)),
+    [venues, origin, isRanked],
+  );
+
+  return (
+    <View role="region" aria-label={t('map.list.label')} className="flex-1">
+      <FlashList
+        data={rows}
+        keyExtractor={venue => venue.id}
+        renderItem={({ item }) => <Row venue={item} onPress={onVenuePress} />}
+        renderScrollComponent={renderScrollComponent}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={<VenueListPlaceholder results={results} />}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom }}
+      />
+    </View>
+  );
+}

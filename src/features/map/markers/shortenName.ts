@@ -1,0 +1,18 @@
+const QUOTED_NAME = /«[^»]+»|“[^”]+”/;
+
+/** Dedications and statuses, in Russian, Kyrgyz and English. Most official names have them. */
+const FORMAL_PARTS = [
+  / (имени|им\.) .*$/,
+  /^.* атындагы /,
+  /^.*(национальн|государственн|академическ|мемориальн)\S* /i,
+  /^.*(улуттук|мамлекеттик|академиялык) /i,
+  /^.*\b(National|State|Academic) /,
+];
+
+/** Returns the distinctive part of a venue's official `name`, for the label under its marker. */
+export function shortenName(name: string): string {
+  const quotedName = QUOTED_NAME.exec(name)?.[0];
+  if (quotedName) return quotedName;
+  const shortName = FORMAL_PARTS.reduce((text, part) => text.replace(part, ''), name);
+  return shortName === name ? name : shortName.charAt(0).toUpperCase() + shortName.slice(1);
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { VenueSummary } from '@/api/generated/types.gen';
+import { ContentText } from '@/components/ContentText';
+import { VenueTypeLabel } from '@/components/TypeLabel';
+import { Stars } from '@/components/ui/Stars';
+import { Text } from '@/components/ui/Text';
+import { useDistanceKm } from '@/components/useDistanceKm';
+import { useLocalize } from '@/i18n/localize';
+import { joinDetails, useFormat } from '@/i18n/useFormat';
+
+/** Longer names get a smaller heading, so that the buttons stay on the first screen. */
+const MAX_NAME_LENGTHS = { display: 20, heading1: 42 };
+
+function getNameVariant(name: string): 'display' | 'heading1' | 'heading2' {
+  if (name.length <= MAX_NAME_LENGTHS.display) return 'display';
+  return name.length <= MAX_NAME_LENGTHS.heading1 ? 'heading1' : 'heading2';
+}
+
+export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatRating } = useFormat();
+  const name = useLocalize()(venue.name).text;
+  const distanceKm = useDistanceKm(venue);
+  const isRated = venue.reviewCount > 0;
+  const details = joinDetails(
+    isRated ? t('counts.reviews', { count: venue.reviewCount }) : t('rating.none'),
+    distanceKm !== null && formatDistance(distanceKm),
+  );
+
+  return (
+    <View className="gap-1.5">
+      <VenueTypeLabel type={venue.type} detail={t(`regions.${venue.region}`)} />
+      <ContentText role="heading" value={venue.name} variant={getNameVariant(name)} />
+      <View className="flex-row items-center gap-2">
+        {isRated && <Stars rating={venue.ratingAvg} />}
+        <Text color="onSurfaceVariant" className="shrink">
+          {isRated ? (
+            <>
+              <Text variant="label">{formatRating(venue.ratingAvg)}</Text> · {details}
+            </>
+          ) : (
+            details
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}
