@@ -52,4 +52,9 @@ module.exports = defineConfig(
       'no-restricted-syntax': ['error', ...restrictedSyntax],
     },
   },
+  {
+    // A Playwright fixture without dependencies still destructures its first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 );
