@@ -1,5 +1,6 @@
 import os
 from contextlib import contextmanager
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -13,6 +14,7 @@ from muras.migration import apply_migrations
 from muras.orm import Base
 from muras.settings import Settings
 from tests.factories.accounts import create_headers, create_user
+from tests.smtp_server import run_smtp_server
 
 ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/15")
@@ -125,6 +127,21 @@ def visitor_headers(db, settings, visitor):
 @pytest.fixture
 def editor_headers(db, settings, editor):
     return create_headers(db, settings, editor)
+
+
+@pytest.fixture
+def inbox(settings, monkeypatch):
+    """The SMTP server to which the API sends its mail."""
+    with run_smtp_server() as server:
+        monkeypatch.setattr(settings, "smtp_port", server.port)
+        yield server
+
+
+@pytest.fixture
+def clock(time_machine):
+    """The current time, stopped. `clock.shift(timedelta(...))` advances it."""
+    time_machine.move_to(datetime.now(UTC), tick=False)
+    return time_machine
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 """Decodes an untrusted upload into upright sRGB pixels without metadata."""
 
+import struct
 from contextlib import suppress
 from io import BytesIO
 
@@ -32,14 +33,13 @@ def decode_image(content: bytes, max_edge_px: int) -> Image.Image:
         # draft() makes the JPEG decoder skip resolution that the resize would discard.
         source.draft(None, size)
         source.load()
-        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
     except (OSError, SyntaxError, ValueError) as error:
         raise ApplicationError(ErrorCode.INVALID_IMAGE, "file is truncated or corrupt") from error
 
     image = expand_mode(source).resize(size, Image.Resampling.LANCZOS, reducing_gap=3)
     image = convert_to_srgb(remove_alpha(image), source.info.get("icc_profile"))
-    if orientation in TRANSPOSE_BY_ORIENTATION:
-        image = image.transpose(TRANSPOSE_BY_ORIENTATION[orientation])
+    if (transpose := find_transpose(source)) is not None:
+        image = image.transpose(transpose)
     # The JPEG encoder copies comments from `info` into its output.
     image.info = {}
     return image
@@ -59,6 +59,14 @@ def open_image(content: bytes) -> Image.Image:
             f"file has {image.width}x{image.height} pixels; the limit is {MAX_PIXEL_COUNT}",
         )
     return image
+
+
+def find_transpose(image: Image.Image) -> Image.Transpose | None:
+    """Return what turns `image` upright. An unreadable EXIF block counts as absent."""
+    try:
+        return TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except (SyntaxError, ValueError, struct.error):
+        return None
 
 
 def fit_size(size: tuple[int, int], max_edge_px: int) -> tuple[int, int]:

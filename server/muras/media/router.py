@@ -56,10 +56,9 @@ async def upload_media(
     image_type: Annotated[ImageType, Form(alias="imageType")] = ImageType.PHOTO,
 ) -> UploadedMedia:
     """Store a JPEG or PNG of up to 10 MB. It is deleted after 24 hours unless something uses it."""
-    content = await file.read()
-    if len(content) > MAX_UPLOAD_BYTES:
+    if file.size and file.size > MAX_UPLOAD_BYTES:
         raise ApplicationError(
             ErrorCode.PAYLOAD_TOO_LARGE, f"file exceeds {MAX_UPLOAD_BYTES} bytes"
         )
-    key = await upload_image(session, settings.media_directory, user, content, image_type)
+    key = await upload_image(session, settings.media_directory, user, file.file, image_type)
     return UploadedMedia(key=key)

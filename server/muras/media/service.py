@@ -2,7 +2,9 @@ import asyncio
 import secrets
 from collections.abc import Mapping
 from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
 from pathlib import Path
+from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
@@ -22,8 +24,14 @@ executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
 
 
 async def process_image(content: bytes, image_type: ImageType) -> Renditions:
-    loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(executor, create_renditions, content, image_type)
+    return await process_file(BytesIO(content), image_type)
+
+
+async def process_file(file: BinaryIO, image_type: ImageType) -> Renditions:
+    """`file` is read only when its turn comes, so that waiting uploads stay on disk."""
+    return await asyncio.get_running_loop().run_in_executor(
+        executor, lambda: create_renditions(file.read(), image_type)
+    )
 
 
 async def store_image(
@@ -51,14 +59,14 @@ async def store_image(
 
 
 async def upload_image(
-    session: AsyncSession, media_directory: Path, user: User, content: bytes, image_type: ImageType
+    session: AsyncSession, media_directory: Path, user: User, file: BinaryIO, image_type: ImageType
 ) -> str:
     check_not_suspended(user)
     is_editor = user.role == Role.EDITOR
     if image_type == ImageType.PANORAMA and not is_editor:
         raise ApplicationError(ErrorCode.FORBIDDEN, "imageType panorama needs the editor role")
     await count_attempt(session, EDITOR_UPLOADS if is_editor else VISITOR_UPLOADS, user.id)
-    renditions = await process_image(content, image_type)
+    renditions = await process_file(file, image_type)
     await lock_user(session, user)
     key = secrets.token_hex(16)
     await store_image(

@@ -1,0 +1,14 @@
+import pytest
+
+from tests.factories.accounts import create_headers, create_user
+from tests.factories.venues import create_venue
+
+
+@pytest.fixture
+def venue(db):
+    return create_venue(db)
+
+
+@pytest.fixture
+def sign_in_new_user(db, settings):
+    return lambda: create_headers(db, settings, create_user(db))
