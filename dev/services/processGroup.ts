@@ -3,7 +3,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
 const STARTUP_TIMEOUT_MS = 180_000;
-const SHUTDOWN_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 200;
 
 export interface ProcessGroup {
@@ -31,7 +30,6 @@ export function startProcessGroup(
     prefix: 'name',
     padPrefix: true,
     killOthersOn: ['success', 'failure'],
-    killTimeout: SHUTDOWN_TIMEOUT_MS,
     successCondition: 'first',
   });
   let isRunning = true;
@@ -49,14 +47,15 @@ export function startProcessGroup(
     isRunning: () => isRunning,
     async waitForUrls(urls) {
       const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-      while (isRunning) {
-        if ((await Promise.all(urls.map(isUrlAvailable))).every(Boolean)) return true;
-        if (Date.now() > deadline) {
-          throw new Error(`Not all of ${urls.join(', ')} answered within ${STARTUP_TIMEOUT_MS} ms`);
+      for (const url of urls) {
+        while (isRunning && !(await isUrlAvailable(url))) {
+          if (Date.now() > deadline) {
+            throw new Error(`${url} did not answer within ${STARTUP_TIMEOUT_MS} ms`);
+          }
+          await delay(POLL_INTERVAL_MS);
         }
-        await delay(POLL_INTERVAL_MS);
       }
-      return false;
+      return isRunning;
     },
     async stop() {
       group.commands.forEach(command => command.kill('SIGTERM'));
