@@ -11,6 +11,7 @@ from muras.app import create_api
 from muras.errors import ApplicationError, StartupError
 from muras.migration import SERVER_DIRECTORY, apply_migrations, check_database
 from muras.settings import DatabaseSettings, Settings, load_settings
+from muras.spreadsheets.commands import export_spreadsheet, import_spreadsheet
 from muras.worker import run_worker
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
@@ -65,6 +66,10 @@ def write_openapi(output: Path = OPENAPI_PATH) -> None:
     """Write the OpenAPI file from which the app's client is generated."""
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
     output.write_text(f"{document}\n", encoding="utf-8")
+
+
+cli.command("import")(import_spreadsheet)
+cli.command("export")(export_spreadsheet)
 
 
 def run_cli() -> None:

@@ -11,6 +11,7 @@ from muras.pages.router import router as pages_router
 from muras.realtime.router import router as realtime_router
 from muras.reviews.moderation_router import router as moderation_router
 from muras.reviews.router import router as reviews_router
+from muras.spreadsheets.router import router as spreadsheets_router
 from muras.tours.router import router as tours_router
 from muras.venues.router import router as venues_router
 
@@ -29,6 +30,7 @@ ROUTERS = [
     downloads_router,
     moderation_router,
     content_router,
+    spreadsheets_router,
     pages_router,
     realtime_router,
 ]

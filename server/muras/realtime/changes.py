@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, SessionTransaction
 
 _SESSION_KEY = "announced_changes"
 
@@ -38,6 +39,12 @@ def announce_change(session: AsyncSession, entity_type: EntityType, entity_id: U
     session.info.setdefault(_SESSION_KEY, []).append(Change(entity_type, entity_id))
 
 
-def pop_changes(session: Session) -> list[Change]:
-    changes: list[Change] = session.info.pop(_SESSION_KEY, [])
+def get_changes(session: Session) -> list[Change]:
+    changes: list[Change] = session.info.get(_SESSION_KEY, [])
     return changes
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_changes(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(_SESSION_KEY, None)

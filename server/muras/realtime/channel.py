@@ -22,4 +22,4 @@ def create_redis_client(redis_url: str) -> Redis:
 
 def get_channel_name(redis: Redis) -> str:
     """Name the channel after the database index, which Redis itself ignores for Pub/Sub."""
-    return f"muras:changes:{redis.get_connection_kwargs().get('db', 0)}"
+    return f"muras:changes:{redis.connection_pool.connection_kwargs.get('db', 0)}"

@@ -8,9 +8,9 @@ import structlog
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 from sqlalchemy import event
-from sqlalchemy.orm import Session, SessionTransaction
+from sqlalchemy.orm import Session
 
-from muras.realtime.changes import pop_changes
+from muras.realtime.changes import get_changes
 from muras.realtime.channel import (
     RECONNECT_DELAY_SECONDS,
     REDIS_TIMEOUT_SECONDS,
@@ -30,7 +30,7 @@ async def run_publisher(redis_url: str) -> AsyncIterator[None]:
 
     def enqueue_changes(session: Session) -> None:
         if not session.in_nested_transaction():
-            for change in pop_changes(session):
+            for change in get_changes(session):
                 loop.call_soon_threadsafe(queue.put, change.to_json())
 
     event.listen(Session, "after_commit", enqueue_changes)
@@ -43,12 +43,6 @@ async def run_publisher(redis_url: str) -> AsyncIterator[None]:
             loop.call_soon(queue.close)
             with suppress(TimeoutError):
                 await asyncio.wait_for(publishing, REDIS_TIMEOUT_SECONDS)
-
-
-@event.listens_for(Session, "after_transaction_end")
-def _discard_uncommitted_changes(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        pop_changes(session)
 
 
 async def _publish_until_closed(redis: Redis, queue: MessageQueue) -> None:
