@@ -6,6 +6,8 @@ import { useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import type { MediaSize } from '@/api/generated/types.gen';
+import { useOfflineStorage } from '@/offline/offlineStorage';
+import { reportStorageFailure } from '@/offline/storage/failure';
 import type { StorageKind } from '@/offline/storage/names';
 import { useImageUri } from '@/offline/useImageUri';
 import { getAuthorizationHeader, useSessionStore } from '@/stores/session';
@@ -40,13 +42,19 @@ export function MediaImage({
   isPrivate = false,
 }: MediaImageProps): ReactNode {
   const image = mediaKey ? { key: mediaKey, size, kind, isPrivate } : null;
+  const { media } = useOfflineStorage();
   const { data: uri, dataUpdatedAt, isError } = useImageUri(image);
-  const { hasFailed, imageListeners } = useImageFailure(uri, dataUpdatedAt);
+  const { hasFailed, imageListeners } = useImageFailure(uri, dataUpdatedAt, discardFile);
   const authorization = useSessionStore(() => (isPrivate ? getAuthorizationHeader() : null));
   const source = useMemo(
     () => ({ uri, headers: authorization ? { Authorization: authorization } : undefined }),
     [uri, authorization],
   );
+
+  function discardFile(): void {
+    if (image && uri) media.discard(image, uri).catch(reportStorageFailure);
+  }
+
   const isUnavailable = !image || hasFailed || (isError && !uri);
 
   return (

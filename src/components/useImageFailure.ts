@@ -11,7 +11,11 @@ type ImageFailure = {
  * Tracks whether the image at `uri` failed or stalled. The state is keyed by `uri` and
  * `resolvedAt`, so a recycled list row and a new attempt both start without a failure.
  */
-export function useImageFailure(uri: string | undefined, resolvedAt: number): ImageFailure {
+export function useImageFailure(
+  uri: string | undefined,
+  resolvedAt: number,
+  onError: () => void,
+): ImageFailure {
   const attemptId = `${resolvedAt} ${uri}`;
   const [failedAttemptId, setFailedAttemptId] = useState<string>();
   const [loadedUri, setLoadedUri] = useState<string>();
@@ -33,7 +37,10 @@ export function useImageFailure(uri: string | undefined, resolvedAt: number): Im
     hasFailed: failedAttemptId === attemptId,
     imageListeners: {
       ...(isRemote && transferListeners),
-      onError: () => setFailedAttemptId(attemptId),
+      onError: () => {
+        setFailedAttemptId(attemptId);
+        onError();
+      },
     },
   };
 }

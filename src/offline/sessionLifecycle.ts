@@ -80,6 +80,8 @@ async function applySessionChange(
 
   const hasSignedIn = state.session !== null && state.session.token !== previous.session?.token;
   if (hasSignedIn) {
+    // Completes a sign-out that the end of the process interrupted.
+    deleteOtherUsersData(dependencies.fileStore, state.dataOwnerId).catch(reportStorageFailure);
     await queryClient.invalidateQueries({ predicate: isUserQuery });
   } else if (hasUserLeft) {
     await invalidateOperations(queryClient, ['listVenueReviews']);
@@ -88,9 +90,6 @@ async function applySessionChange(
 
 /** Saves each change of the session, and deletes a user's data when that user leaves. */
 export function watchSession(dependencies: SessionDependencies): () => void {
-  // Completes a sign-out that the end of the process interrupted.
-  const { dataOwnerId } = useSessionStore.getState();
-  deleteOtherUsersData(dependencies.fileStore, dataOwnerId).catch(reportStorageFailure);
   return useSessionStore.subscribe(
     (state, previous) => void applySessionChange(dependencies, state, previous),
   );

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { CanceledError } from 'axios';
 import pLimit from 'p-limit';
 import type { FileStore } from '@/adapters/fileStore';
@@ -44,6 +45,14 @@ export class MediaCache {
       if (uri) return uri;
     }
     return null;
+  }
+
+  /** Deletes `file` if it is the one at `failedUri`, so that the next display downloads it again. */
+  async discard(file: MediaFile, failedUri: string): Promise<void> {
+    const name = getMediaName(file);
+    // Offline, a file that failed to decode only for lack of memory could not be replaced.
+    if (!onlineManager.isOnline()) return;
+    if ((await this.files.getUri(name)) === failedUri) await this.files.remove([name]);
   }
 
   private async download(file: MediaFile): Promise<string> {
