@@ -156,6 +156,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tours")),
         sa.UniqueConstraint("venue_id", name=op.f("uq_tours_venue_id")),
     )
+    op.create_index(op.f("ix_venues_lat_lon_id"), "venues", ["lat", "lon", "id"], unique=False)
     op.execute("INSERT INTO catalog_revision VALUES (1, txid_current())")
     op.execute(CREATE_REVISION_FUNCTION)
     for table in ("venues", "tours"):

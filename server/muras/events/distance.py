@@ -2,16 +2,15 @@
 
 import math
 
-from sqlalchemy import ColumnElement, Double, and_, bindparam, func
+from sqlalchemy import ColumnElement, Double, and_, bindparam, func, select
 
+from muras.events.models import Event
 from muras.venues.models import Venue
 
 EARTH_RADIUS_KM = 6371.0088
-KM_PER_LATITUDE_DEGREE = math.radians(EARTH_RADIUS_KM)
 
 LAT = bindparam("lat", type_=Double)
 LON = bindparam("lon", type_=Double)
-RADIUS_KM = bindparam("radius_km", type_=Double)
 
 
 def build_haversine(degrees: ColumnElement[float]) -> ColumnElement[float]:
@@ -24,10 +23,30 @@ HAVERSINE = build_haversine(Venue.lat - LAT) + (
 # Rounding can push the haversine of an antipode above 1, where asin is undefined.
 DISTANCE_KM = func.asin(func.sqrt(func.least(HAVERSINE, 1)), type_=Double) * (2 * EARTH_RADIUS_KM)
 
-# The band of latitudes excludes nothing more, but the planner can estimate and index it.
-IS_WITHIN_RADIUS = and_(
-    Venue.lat.between(
-        LAT - RADIUS_KM / KM_PER_LATITUDE_DEGREE, LAT + RADIUS_KM / KM_PER_LATITUDE_DEGREE
-    ),
-    DISTANCE_KM <= RADIUS_KM,
+SELECT_VENUE_IDS_IN_BOX = (
+    select(Venue.id)
+    .where(
+        Venue.lat.between(bindparam("min_lat"), bindparam("max_lat")),
+        Venue.lon.between(bindparam("min_lon"), bindparam("max_lon")),
+    )
+    .correlate(None)
 )
+
+# The bounding box discards distant events before the join. IS TRUE keeps it a hashed filter on the
+# ordered scan of events: as a join, the planner would sort every event of a city for one page.
+IS_WITHIN_RADIUS = and_(
+    Event.venue_id.in_(SELECT_VENUE_IDS_IN_BOX).is_(True),
+    bindparam("radius_km", type_=Double) >= DISTANCE_KM,
+)
+
+
+def get_bounding_box(lat: float, lon: float, radius_km: float) -> dict[str, float]:
+    """Return the box's parameters. Around a pole or the 180th meridian it spans every longitude."""
+    angle = radius_km / EARTH_RADIUS_KM
+    lat_delta = math.degrees(angle)
+    box = {"min_lat": lat - lat_delta, "max_lat": lat + lat_delta, "min_lon": -180, "max_lon": 180}
+    if abs(lat) + lat_delta < 89:
+        lon_delta = math.degrees(math.asin(math.sin(angle) / math.cos(math.radians(lat))))
+        if abs(lon) + lon_delta < 180:
+            box.update(min_lon=lon - lon_delta, max_lon=lon + lon_delta)
+    return box

@@ -2,7 +2,6 @@
 
 from datetime import datetime
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
@@ -10,7 +9,6 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Double,
-    Row,
     Select,
     bindparam,
     func,
@@ -21,11 +19,12 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.content.visibility import IS_PUBLIC_EVENT
-from muras.events.distance import DISTANCE_KM, IS_WITHIN_RADIUS
+from muras.events.distance import DISTANCE_KM, IS_WITHIN_RADIUS, get_bounding_box
 from muras.events.filters import EventQuery, resolve_time_range
 from muras.events.models import Event
-from muras.events.queries import EVENT_COLUMNS, VENUE_COLUMNS, nest_venue
+from muras.events.queries import EVENT_COLUMNS, build_venue_column
 from muras.events.schemas import EventPage, EventSummary
+from muras.json_rows import select_as_json
 from muras.paging import decode_cursor, split_page
 from muras.schemas import Instant
 from muras.venues.models import Venue
@@ -45,13 +44,28 @@ OPTIONAL_FILTERS: dict[str, ColumnElement[bool]] = {
 }
 
 
+def list_cursor_filters(*, has_location: bool) -> list[ColumnElement[bool]]:
+    last_start = bindparam("last_start", type_=Event.starts_at.type)
+    last_id = bindparam("last_id", type_=Event.id.type)
+    if not has_location:
+        return [tuple_(Event.starts_at, Event.id) > tuple_(last_start, last_id)]
+    last_key = tuple_(last_start, bindparam("last_distance", type_=Double), last_id)
+    return [
+        Event.starts_at >= last_start,
+        tuple_(Event.starts_at, DISTANCE_KM, Event.id) > last_key,
+    ]
+
+
 @cache
-def build_statement(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...]]:
+def build_statement(parameter_names: frozenset[str]) -> Select[str]:
     """Building a statement costs more than running it, so each combination is built once."""
     has_location = "lat" in parameter_names
     distance = (DISTANCE_KM if has_location else null()).label("distance_km")
-    statement = (
-        select(*EVENT_COLUMNS, *VENUE_COLUMNS, distance)
+    filters = [condition for name, condition in OPTIONAL_FILTERS.items() if name in parameter_names]
+    if "last_id" in parameter_names:
+        filters += list_cursor_filters(has_location=has_location)
+    return select_as_json(
+        select(*EVENT_COLUMNS, build_venue_column(), distance)
         .join_from(Event, Venue)
         .where(
             IS_PUBLIC_EVENT,
@@ -59,20 +73,10 @@ def build_statement(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...]]
             Event.ends_at > ENDS_AFTER,
             # Implied by the line above, but lets the index scan skip the years of past events.
             Event.starts_at > ENDS_AFTER - LONGEST_DURATION.scalar_subquery(),
-            *(condition for name, condition in OPTIONAL_FILTERS.items() if name in parameter_names),
+            *filters,
         )
         .order_by(Event.starts_at, *([distance] if has_location else []), Event.id)
         .limit(bindparam("row_limit"))
-    )
-    if "last_id" not in parameter_names:
-        return statement
-    last_start = bindparam("last_start", type_=Event.starts_at.type)
-    last_id = bindparam("last_id", type_=Event.id.type)
-    if not has_location:
-        return statement.where(tuple_(Event.starts_at, Event.id) > tuple_(last_start, last_id))
-    last_key = tuple_(last_start, bindparam("last_distance", type_=Double), last_id)
-    return statement.where(
-        Event.starts_at >= last_start, tuple_(Event.starts_at, DISTANCE_KM, Event.id) > last_key
     )
 
 
@@ -90,19 +94,21 @@ def build_parameters(query: EventQuery, now: datetime) -> dict[str, object]:
         "radius_km": query.radius_km,
         "row_limit": query.limit + 1,
     }
+    if query.radius_km and query.lat is not None and query.lon is not None:
+        parameters.update(get_bounding_box(query.lat, query.lon, query.radius_km))
     if query.cursor:
         last_start, last_distance, last_id = decode_cursor(query.cursor, CURSOR_TYPE)
         parameters.update(last_start=last_start, last_distance=last_distance, last_id=last_id)
     return {name: value for name, value in parameters.items() if value is not None}
 
 
-def get_sort_key(row: Row[*tuple[Any, ...]]) -> tuple[object, ...]:
-    return row.starts_at, row.distance_km or 0, row.id
+def get_sort_key(event: EventSummary) -> tuple[object, ...]:
+    return event.starts_at, event.distance_km or 0, event.id
 
 
 async def list_events(connection: AsyncConnection, query: EventQuery, now: datetime) -> EventPage:
     parameters = build_parameters(query, now)
-    result = await connection.execute(build_statement(frozenset(parameters)), parameters)
-    rows, next_cursor = split_page(result.all(), query.limit, get_sort_key)
-    items = [EventSummary.model_validate(nest_venue(row._asdict())) for row in rows]
-    return EventPage(items=items, next_cursor=next_cursor)
+    rows = await connection.scalars(build_statement(frozenset(parameters)), parameters)
+    events = [EventSummary.model_validate_json(row) for row in rows.all()]
+    items, next_cursor = split_page(events, query.limit, get_sort_key)
+    return EventPage(items=list(items), next_cursor=next_cursor)

@@ -31,7 +31,7 @@ class Region(StrEnum):
 
 class Venue(Base):
     __tablename__ = "venues"
-    __table_args__ = (Index(None, "updated_at", "id"),)
+    __table_args__ = (Index(None, "updated_at", "id"), Index(None, "lat", "lon", "id"))
 
     id: Mapped[UuidPrimaryKey]
     name: Mapped[Translations]

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.content.visibility import IS_PUBLIC_TOUR, IS_PUBLIC_VENUE
 from muras.errors import NotFoundError
+from muras.json_rows import select_as_json
 from muras.tours.models import Tour
 from muras.venues import schemas
 from muras.venues.models import Venue
@@ -41,11 +42,11 @@ SELECT_PUBLIC_VENUES = select(
     Venue.updated_at,
 ).where(IS_PUBLIC_VENUE)
 
-SELECT_PUBLIC_VENUE = SELECT_PUBLIC_VENUES.where(Venue.id == bindparam("venue_id"))
+SELECT_VENUE_JSON = select_as_json(SELECT_PUBLIC_VENUES.where(Venue.id == bindparam("venue_id")))
 
 
 async def fetch_venue(connection: AsyncConnection, venue_id: UUID) -> schemas.Venue:
-    row = (await connection.execute(SELECT_PUBLIC_VENUE, {"venue_id": venue_id})).first()
-    if row is None:
+    venue_json = await connection.scalar(SELECT_VENUE_JSON, {"venue_id": venue_id})
+    if venue_json is None:
         raise NotFoundError("venue", venue_id)
-    return schemas.Venue.model_validate(row._asdict())
+    return schemas.Venue.model_validate_json(venue_json)

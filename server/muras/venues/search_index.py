@@ -27,44 +27,51 @@ def build_phrase_key(words: Iterable[str]) -> str:
     return " ".join(sorted(map(romanize_word, words)))
 
 
+def list_edges(word: str) -> tuple[str, str]:
+    """One typo in a word of five letters or more leaves its first two or its last two intact."""
+    return f"{word[:2]}-", f"-{word[-2:]}"
+
+
 class SearchIndex:
     """A document is the terms of one venue: its names and aliases."""
 
     def __init__(self, documents: Sequence[Sequence[str]]) -> None:
         self.documents = documents
         self._name_lengths = [len(terms[0]) for terms in documents]
-        self._documents_by_phrase: dict[str, set[int]] = defaultdict(set)
-        self._documents_by_word: dict[str, set[int]] = defaultdict(set)
+        self._documents_by_phrase: dict[str, list[int]] = defaultdict(list)
+        self._documents_by_word: dict[str, list[int]] = defaultdict(list)
         for index, terms in enumerate(documents):
-            for term in terms:
-                self._add_term(index, split_words(term))
+            self._add_document(index, terms)
         self._sorted_words = sorted(self._documents_by_word)
-        self._words_by_length: dict[int, list[str]] = defaultdict(list)
+        self._words_by_edge: dict[str, list[str]] = defaultdict(list)
         for word in self._sorted_words:
-            self._words_by_length[len(word)].append(word)
+            for edge in list_edges(word):
+                self._words_by_edge[edge].append(word)
 
     def find_documents(self, query: str) -> Iterator[int]:
         """Yield the index of each document that matches every word, best match first."""
         words = split_words(query)
         if not words:
             return
-        tiers = [self._documents_by_phrase.get(build_phrase_key(words), set())]
+        tiers = [set(self._documents_by_phrase.get(build_phrase_key(words), ()))]
         word_matches = [self._match_word(word) for word in set(words)]
         tiers += [set.intersection(*kind) for kind in zip(*word_matches, strict=True)]
         if len(words) > 1:
-            tiers.append(self._match_word("".join(words)).exact)
+            tiers.append(self._collect_documents(list_word_forms("".join(words))))
 
         yielded: set[int] = set()
         for tier in tiers:
-            yield from sorted(sorted(tier - yielded), key=self._name_lengths.__getitem__)
+            yield from sorted(tier - yielded, key=self._name_lengths.__getitem__)
             yielded |= tier
 
-    def _add_term(self, index: int, words: list[str]) -> None:
-        self._documents_by_phrase[build_phrase_key(words)].add(index)
-        # Joined neighbours let "ташрабат" find "Таш-Рабат".
-        for word in [*words, *map("".join, pairwise(words))]:
-            for form in list_word_forms(word):
-                self._documents_by_word[form].add(index)
+    def _add_document(self, index: int, terms: Iterable[str]) -> None:
+        forms: set[str] = set()
+        for words in map(split_words, terms):
+            self._documents_by_phrase[build_phrase_key(words)].append(index)
+            # Joined neighbours let "ташрабат" find "Таш-Рабат".
+            forms.update(*map(list_word_forms, [*words, *map("".join, pairwise(words))]))
+        for form in forms:
+            self._documents_by_word[form].append(index)
 
     def _match_word(self, word: str) -> Matches:
         forms = list_word_forms(word)
@@ -74,7 +81,7 @@ class SearchIndex:
         similar_words = self._find_completions(romanize_word(word))
         if len(word) >= MIN_TYPO_WORD_LENGTH and word.isalpha():
             similar_words += [match for form in forms for match in self._find_corrections(form)]
-        return Matches(exact, prefix, prefix | self._collect_documents(similar_words))
+        return Matches(exact, prefix, prefix | self._collect_documents(set(similar_words)))
 
     def _collect_documents(self, words: Iterable[str]) -> set[int]:
         return set().union(*(self._documents_by_word.get(word, ()) for word in words))
@@ -84,7 +91,9 @@ class SearchIndex:
         return self._sorted_words[start : bisect_left(self._sorted_words, prefix + LAST_CODE_POINT)]
 
     def _find_corrections(self, word: str) -> Iterator[str]:
-        for length in range(len(word) - 1, len(word) + 2):
-            candidates = self._words_by_length.get(length, [])
-            matches = process.extract_iter(word, candidates, scorer=OSA.distance, score_cutoff=1)
+        for edge in list_edges(word):
+            candidates = self._words_by_edge.get(edge, [])
+            matches = process.extract(
+                word, candidates, scorer=OSA.distance, score_cutoff=1, limit=None
+            )
             yield from (match for match, _distance, _index in matches)

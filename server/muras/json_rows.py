@@ -1,0 +1,11 @@
+from typing import Any
+
+from sqlalchemy import Select, Text, cast, func, select
+
+
+def select_as_json(statement: Select[*tuple[Any, ...]]) -> Select[str]:
+    """Return each row as JSON text for `model_validate_json`.
+
+    On the busiest reads, this takes far less Python time than decoding the columns one by one.
+    """
+    return select(cast(func.to_json(statement.subquery().table_valued()), Text))
