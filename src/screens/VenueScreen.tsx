@@ -4,6 +4,8 @@ import { HeroScreen } from '@/components/hero/HeroScreen';
 import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { LoadErrorScreen } from '@/components/LoadError';
+import { Group } from '@/components/ui/Group';
+import { SaveForOfflineRow } from '@/features/downloads/SaveForOfflineRow';
 import { ShareVenueButton } from '@/features/venues/ShareVenueButton';
 import { useVenue } from '@/features/venues/useVenue';
 import { VenueActions } from '@/features/venues/VenueActions';
@@ -44,6 +46,11 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
           reviewButton={null}
         />
         <VenueDetails summary={summary} query={query} />
+        {venue && (
+          <Group>
+            <SaveForOfflineRow target={{ venueId }} />
+          </Group>
+        )}
       </View>
     </HeroScreen>
   );

@@ -1,9 +1,10 @@
 import { createDownloadPlan, type DownloadTarget } from '@/offline/downloads/plan';
+import { createVenue } from './venues';
 
 /** A bundle of one venue, `v1`, with a photo of `byteCount` bytes for each of `photoKeys`. */
 export function createBundle(photoKeys: string[], byteCount = 1000) {
   return {
-    venues: [{ id: 'v1', name: { ru: 'Таш-Рабат', ky: 'Таш-Рабат', en: 'Tash Rabat' }, photoKeys }],
+    venues: [createVenue({ id: 'v1', photoKeys })],
     tours: [],
     articles: [],
     files: photoKeys.map(key => ({ key, size: 'preview', kind: 'venue', byteCount })),
