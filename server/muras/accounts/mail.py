@@ -2,9 +2,7 @@ import asyncio
 import smtplib
 import ssl
 from concurrent.futures import ThreadPoolExecutor
-from email.headerregistry import Address
 from email.message import EmailMessage
-from email.policy import SMTP
 from email.utils import formatdate, make_msgid, parseaddr
 
 import structlog
@@ -28,18 +26,17 @@ def get_sender_address(settings: Settings) -> str:
 
 async def send_mail(settings: Settings, recipient: str, subject: str, body: str) -> None:
     """Return once the SMTP server has accepted the message, or raise `mail_unavailable`."""
-    username, _, domain = recipient.rpartition("@")
-    message = EmailMessage(SMTP.clone(cte_type="7bit"))
+    message = EmailMessage()
     message["From"] = settings.mail_from
-    message["To"] = Address(username=username, domain=domain)
+    message["To"] = recipient
     message["Subject"] = subject
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=get_sender_address(settings).rpartition("@")[2])
-    message.set_content(body)
+    message.set_content(body, cte="quoted-printable")
     try:
         async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
             await asyncio.get_running_loop().run_in_executor(
-                executor, deliver_message, settings, recipient, message
+                executor, deliver_message, settings, message
             )
     except OSError as error:
         # The server's reply is left out, because it can quote the recipient's address.
@@ -47,7 +44,7 @@ async def send_mail(settings: Settings, recipient: str, subject: str, body: str)
         raise ApplicationError(ErrorCode.MAIL_UNAVAILABLE, "The e-mail was not sent") from None
 
 
-def deliver_message(settings: Settings, recipient: str, message: EmailMessage) -> None:
+def deliver_message(settings: Settings, message: EmailMessage) -> None:
     # smtplib's own default context verifies no certificate.
     context = ssl.create_default_context()
     host, port = settings.smtp_host, settings.smtp_port
@@ -60,4 +57,4 @@ def deliver_message(settings: Settings, recipient: str, message: EmailMessage) -
             client.starttls(context=context)
         if settings.smtp_username and settings.smtp_password:
             client.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-        client.send_message(message, to_addrs=[recipient])
+        client.send_message(message)

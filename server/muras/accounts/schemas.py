@@ -16,7 +16,14 @@ def reject_control_characters(value: str) -> str:
     return value
 
 
-Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+def normalize_email(value: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word, into another address or a line break.
+    if "=?" in value:
+        raise PydanticCustomError("invalid_format", "An address must not contain '=?'")
+    return value.lower()
+
+
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(normalize_email)]
 DisplayName = Annotated[
     Text, Field(min_length=2, max_length=40), AfterValidator(reject_control_characters)
 ]

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select, update
+from sqlalchemy import any_, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -21,10 +21,14 @@ from muras.reviews.schemas import ModerationQueue
 from muras.reviews.service import lock_review
 from muras.venues.references import VENUE_SUMMARY
 
+# An array makes PostgreSQL look these reviews up by id. With EXISTS, it scans all of them.
+OPEN_REPORT_REVIEW_IDS = func.array(
+    select(ReviewReport.review_id).where(~ReviewReport.is_resolved).scalar_subquery()
+)
 QUEUE_CONDITIONS = {
     ModerationQueue.REPORTED: Review.status == ReviewStatus.REPORTED,
     ModerationQueue.FEW_REPORTS: (Review.status == ReviewStatus.VISIBLE)
-    & exists().where(IS_OPEN_REPORT),
+    & (Review.id == any_(OPEN_REPORT_REVIEW_IDS)),
     ModerationQueue.HIDDEN: Review.status == ReviewStatus.HIDDEN,
 }
 REASON_COUNTS = [

@@ -41,6 +41,7 @@ def test_concurrent_sign_ups_create_one_account(client):
     [
         ("email", "visitor", "invalid_format"),
         ("email", "a@example.org\r\nBcc: b@example.org", "invalid_format"),
+        ("email", "=?utf-8?q?b?=@example.org", "invalid_format"),
         ("password", "1234567", "too_short"),
         ("password", "x" * 129, "too_long"),
         ("displayName", " А ", "too_short"),

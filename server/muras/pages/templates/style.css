@@ -14,6 +14,11 @@
   --serif: Lora, 'Noto Serif', Georgia, serif;
 }
 
+/* Georgia and Times lack the Kyrgyz letters ң, ө and ү. */
+:root:lang(ky) {
+  --serif: Lora, 'Noto Serif', system-ui, sans-serif;
+}
+
 * {
   box-sizing: border-box;
 }
