@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
+import type { DeviceMotionAdapter } from './deviceMotion';
 import type { FileStore } from './fileStore';
 import type { MapAdapter } from './map';
 import type { SecureStorage } from './secureStorage';
 
 /** What runs only on a phone. The entry point hands the implementations to `App`. */
 export interface Adapters {
+  deviceMotion: DeviceMotionAdapter;
   fileStore: FileStore;
   map: MapAdapter;
   secureStorage: SecureStorage;

@@ -1,9 +1,11 @@
+import { createMemoryDeviceMotion } from './deviceMotion';
 import { createMemoryFileStore } from './fileStore';
 import { stubMap } from './map';
 import { createMemorySecureStorage } from './secureStorage';
 
 export function createMemoryAdapters() {
   return {
+    deviceMotion: createMemoryDeviceMotion(),
     fileStore: createMemoryFileStore(),
     map: stubMap,
     secureStorage: createMemorySecureStorage(),

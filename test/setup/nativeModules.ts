@@ -39,3 +39,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('zustand', () => jest.requireActual('./zustand'));
+jest.mock('@/components/panorama/renderer/PanoramaCanvas', () =>
+  jest.requireActual('../panoramaCanvas'),
+);
