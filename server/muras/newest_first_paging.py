@@ -49,5 +49,6 @@ async def fetch_page(
     parameters.update(cursor_time=cursor_time, cursor_id=cursor_id, row_limit=query.limit + 1)
     result = await connection.execute(statement, parameters)
     rows, next_cursor = split_page(result.all(), query.limit, lambda row: (row.created_at, row.id))
-    items = [row._asdict() for row in rows]
+    column_names = tuple(result.keys())
+    items = [dict(zip(column_names, row, strict=True)) for row in rows]
     return page_type.model_validate({"items": items, "nextCursor": next_cursor})

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from muras.accounts.models import Role, User
@@ -15,9 +15,10 @@ from muras.accounts.sessions import (
 )
 from muras.database import DatabaseSession, ReadConnection
 from muras.errors import ApplicationError, ErrorCode
-from muras.settings import CurrentSettings
+from muras.settings import CurrentSettings, get_settings
 
-Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+bearer_scheme = HTTPBearer(auto_error=False)
+Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_authentication(
@@ -47,11 +48,13 @@ async def get_current_editor(user: CurrentUser) -> User:
 CurrentEditor = Annotated[User, Depends(get_current_editor)]
 
 
-async def get_optional_user(
-    bearer: Bearer, connection: ReadConnection, settings: CurrentSettings
-) -> Viewer | None:
+async def get_optional_user(request: Request, connection: ReadConnection) -> Viewer | None:
     """A stale token reads as a guest, so that it never blocks a public screen."""
-    return await find_viewer(connection, settings, bearer.credentials) if bearer else None
+    # As a dependency, the scheme would make OpenAPI describe a public route as protected.
+    bearer = await bearer_scheme(request)
+    if bearer is None:
+        return None
+    return await find_viewer(connection, await get_settings(request), bearer.credentials)
 
 
 OptionalUser = Annotated[Viewer | None, Depends(get_optional_user)]
