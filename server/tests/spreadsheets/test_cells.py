@@ -85,7 +85,7 @@ def test_date_order_follows_the_days_above_twelve(cells, expected):
     assert dates.detect_date_order(cells) == expected
 
 
-@pytest.mark.parametrize("cell", ["?зг?н", "Ысык-К?л", "?ЗГ?Н", "??????? ?????", "Муз\ufffdей"])
+@pytest.mark.parametrize("cell", ["?зг?н", "Ысык-К?л", "Ми?-Булак", "?ЗГ?Н", "??????? ?????", "Муз\ufffdей"])
 def test_text_with_lost_letters_is_refused(cell):
     assert get_error_code(text.parse_text, cell) == "lost_characters"
 
@@ -123,3 +123,7 @@ def test_label_in_any_language_gives_its_code(vocabulary, cell, expected):
 def test_unknown_label_is_refused_with_the_codes():
     with pytest.raises(CellError, match="Expected one of: draft, published, unpublished"):
         labels.VENUE_STATUSES.parse_code("cancelled")
+
+
+def test_whitespace_pasted_from_a_document_is_unified():
+    assert text.normalize_text(" ул.\xa0Киевская\r\n96\vБишкек\x00") == "ул. Киевская\n96\nБишкек"

@@ -11,6 +11,9 @@ from muras.spreadsheets.schemas import ImportErrorCode
 BISHKEK = ZoneInfo("Asia/Bishkek")
 LIST_SEPARATOR = "|"
 
+# Text pasted from Word or a web page brings no-break spaces and other line breaks.
+_LINE_BREAK = re.compile(r"\r\n?|[\v\f]")
+_NO_BREAK_SPACE = "\N{NO-BREAK SPACE}"
 # "_x000D_" is Excel's escape for a carriage return, which openpyxl leaves in place.
 _CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ufffe\uffff]|_x000D_")
 _FORMULA_ERRORS = frozenset(
@@ -18,11 +21,12 @@ _FORMULA_ERRORS = frozenset(
     | {"#Н/Д", "#ИМЯ?", "#ССЫЛКА!", "#ЗНАЧ!", "#ДЕЛ/0!", "#ЧИСЛО!", "#ПУСТО!"}
 )
 # Saving as Windows-1251 turns ң, ө and ү into "?". Punctuation never sits inside a word.
-_LOST_LETTER = re.compile(r"\?[а-яё]|(?<![а-яё?])\?+[А-ЯЁ]|(?:^|\s)\?{3}|\ufffd")
+_LOST_LETTER = re.compile(r"\?[а-яё]|\?-[а-яёА-ЯЁ]|(?<![а-яё?])\?+[А-ЯЁ]|(?:^|\s)\?{3}|\ufffd")
 
 
 def normalize_text(text: str) -> str:
-    """Trim, compose accents, and drop carriage returns and what XML cannot store."""
+    """Trim, compose accents, unify whitespace, and drop what XML cannot store."""
+    text = _LINE_BREAK.sub("\n", text).replace(_NO_BREAK_SPACE, " ")
     return unicodedata.normalize("NFC", _CONTROL_CHARACTERS.sub("", text)).strip()
 
 
