@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { DatePickerAdapter } from './datePicker';
 import type { DeviceMotionAdapter } from './deviceMotion';
 import type { FileStore } from './fileStore';
 import type { MapAdapter } from './map';
@@ -6,6 +7,7 @@ import type { SecureStorage } from './secureStorage';
 
 /** What runs only on a phone. The entry point hands the implementations to `App`. */
 export interface Adapters {
+  datePicker: DatePickerAdapter;
   deviceMotion: DeviceMotionAdapter;
   fileStore: FileStore;
   map: MapAdapter;

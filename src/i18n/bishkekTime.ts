@@ -41,6 +41,11 @@ export function shiftDay(day: Day, dayCount: number): Day {
   return convertDateToDay(addDays(parseISO(day), dayCount));
 }
 
+export function clampDay(day: Day, minimumDay?: Day, maximumDay?: Day): Day {
+  if (minimumDay && day < minimumDay) return minimumDay;
+  return maximumDay && day > maximumDay ? maximumDay : day;
+}
+
 export function isDeviceInBishkekZone(now: Date): boolean {
   return now.getTimezoneOffset() === -UTC_OFFSET_HOURS * 60;
 }

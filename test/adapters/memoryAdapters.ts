@@ -1,3 +1,4 @@
+import { stubDatePicker } from './datePicker';
 import { createMemoryDeviceMotion } from './deviceMotion';
 import { createMemoryFileStore } from './fileStore';
 import { stubMap } from './map';
@@ -5,6 +6,7 @@ import { createMemorySecureStorage } from './secureStorage';
 
 export function createMemoryAdapters() {
   return {
+    datePicker: stubDatePicker,
     deviceMotion: createMemoryDeviceMotion(),
     fileStore: createMemoryFileStore(),
     map: stubMap,

@@ -1,10 +1,12 @@
 import type { Adapters } from '../context';
+import { nativeDatePicker } from './datePicker/nativeDatePicker';
 import { nativeDeviceMotion } from './deviceMotion';
 import { nativeFileStore } from './fileStore';
 import { nativeMap } from './map/nativeMap';
 import { nativeSecureStorage } from './secureStorage';
 
 export const nativeAdapters: Adapters = {
+  datePicker: nativeDatePicker,
   deviceMotion: nativeDeviceMotion,
   fileStore: nativeFileStore,
   map: nativeMap,
