@@ -11,6 +11,7 @@ from muras.database import open_database
 from muras.error_handling import add_error_handler
 from muras.errors import ErrorResponse
 from muras.logs import RequestLogMiddleware, configure_logging
+from muras.realtime.endpoint import ChangeStreamMiddleware
 from muras.realtime.lifespan import run_realtime
 from muras.routers import ROUTERS
 from muras.settings import Settings, load_settings
@@ -60,6 +61,7 @@ def create_app(settings: Settings) -> FastAPI:
             allow_headers=["*"],
             expose_headers=["Content-Disposition", "ETag", "Retry-After", "X-Request-Id"],
         )
+    app.add_middleware(ChangeStreamMiddleware)
     return app
 
 

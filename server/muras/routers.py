@@ -8,7 +8,6 @@ from muras.events.router import router as events_router
 from muras.favorites.router import router as favorites_router
 from muras.media.router import router as media_router
 from muras.pages.router import router as pages_router
-from muras.realtime.router import router as realtime_router
 from muras.reviews.moderation_router import router as moderation_router
 from muras.reviews.router import router as reviews_router
 from muras.spreadsheets.router import router as spreadsheets_router
@@ -32,5 +31,4 @@ ROUTERS = [
     content_router,
     spreadsheets_router,
     pages_router,
-    realtime_router,
 ]

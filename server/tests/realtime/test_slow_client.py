@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 import pytest
 from fastapi import FastAPI
 
-from muras.realtime import router
+from muras.realtime import endpoint
 from muras.realtime.broadcaster import Broadcaster
 
 pytestmark = pytest.mark.anyio
@@ -13,7 +13,7 @@ pytestmark = pytest.mark.anyio
 @pytest.fixture
 def app():
     app = FastAPI()
-    app.include_router(router.router)
+    app.add_middleware(endpoint.ChangeStreamMiddleware)
     app.state.broadcaster = Broadcaster()
     return app
 
@@ -56,7 +56,7 @@ async def test_stalled_client_delays_no_other(app):
 
 
 async def test_stalled_client_is_dropped(app, monkeypatch):
-    monkeypatch.setattr(router, "SEND_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr(endpoint, "SEND_TIMEOUT_SECONDS", 0.01)
     async with connect(app, is_stalled=True) as stalled:
         app.state.broadcaster.broadcast("first")
 

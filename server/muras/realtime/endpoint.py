@@ -1,17 +1,32 @@
 import asyncio
 from contextlib import suppress
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from muras.realtime.broadcaster import Broadcaster
 from muras.realtime.message_queue import MessageQueue
 
 SEND_TIMEOUT_SECONDS = 5
 
-router = APIRouter()
+
+class ChangeStreamMiddleware:
+    """Serves `/ws` in front of the other middleware and the router.
+
+    A connection keeps a stack frame of every layer that it passes for as long as it is open,
+    and for a route those frames are a third of its memory.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "websocket" and scope["path"] == "/ws":
+            await stream_changes(WebSocket(scope, receive, send))
+        else:
+            await self.app(scope, receive, send)
 
 
-@router.websocket("/ws")
 async def stream_changes(websocket: WebSocket) -> None:
     broadcaster: Broadcaster = websocket.app.state.broadcaster
     with broadcaster.subscribe() as queue:
