@@ -85,7 +85,9 @@ def test_date_order_follows_the_days_above_twelve(cells, expected):
     assert dates.detect_date_order(cells) == expected
 
 
-@pytest.mark.parametrize("cell", ["?зг?н", "Ысык-К?л", "Ми?-Булак", "?ЗГ?Н", "??????? ?????", "Муз\ufffdей"])
+@pytest.mark.parametrize(
+    "cell", ["?зг?н", "Ысык-К?л", "Ми?-Булак", "?ЗГ?Н", "??????? ?????", "Муз\ufffdей"]
+)
 def test_text_with_lost_letters_is_refused(cell):
     assert get_error_code(text.parse_text, cell) == "lost_characters"
 

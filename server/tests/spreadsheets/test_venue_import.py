@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import text
 
 from muras.content.models import AuditEntry
 from muras.venues.models import Venue
@@ -51,6 +52,18 @@ def test_one_bad_row_keeps_every_row_from_being_saved(import_file, db):
 
     assert report["isApplied"] is False
     assert db.query(Venue).count() == 0
+
+
+def test_database_failure_in_a_late_batch_undoes_the_earlier_batches(upload_file, db):
+    db.execute(text("ALTER TABLE venues ADD CONSTRAINT fault CHECK (name->>'ru' <> 'Музей 599')"))
+    db.commit()
+    try:
+        response = upload_file("venues", build_numbered_venues(600))
+    finally:
+        db.execute(text("ALTER TABLE venues DROP CONSTRAINT fault"))
+        db.commit()
+
+    assert (response.status_code, db.query(Venue).count()) == (500, 0)
 
 
 def test_error_names_its_row_column_and_value(import_file):

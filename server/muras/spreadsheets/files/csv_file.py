@@ -10,7 +10,7 @@ from muras.spreadsheets.cells.text import format_cell, normalize_text
 from muras.spreadsheets.errors import InvalidSpreadsheetError, UnsupportedSpreadsheetError
 from muras.spreadsheets.files.table import HEADER_SEARCH_ROW_COUNT, Table, find_header, read_table
 
-_ENCODINGS = ["utf_8", "utf_16", "cp1251"]
+_ENCODINGS = ["ascii", "utf_8", "utf_16", "cp1251"]
 _DELIMITERS = ",;\t|"
 # A leading apostrophe keeps a spreadsheet from evaluating the cell. Text that already has
 # apostrophes there gets one more, so that reading can always remove exactly one.

@@ -19,6 +19,8 @@ _EXCEL_ROW_COUNT = 1_048_576
 # openpyxl has no exception of its own for a damaged workbook. SyntaxError is the XML parser's,
 # and RuntimeError is zipfile's for an encrypted entry or an unknown compression method.
 _DAMAGED_WORKBOOK_ERRORS = (
+    ArithmeticError,
+    AttributeError,
     BadZipFile,
     EOFError,
     LookupError,
