@@ -5,7 +5,8 @@ from collections.abc import Iterable
 from datetime import date, datetime, time, timedelta
 from typing import Literal
 
-from muras.spreadsheets.cells.text import BISHKEK, fold_text
+from muras.events.filters import BISHKEK_TIME_ZONE
+from muras.spreadsheets.cells.text import fold_text
 from muras.spreadsheets.errors import CellError
 from muras.spreadsheets.schemas import ImportErrorCode
 
@@ -50,7 +51,7 @@ _PATTERNS = [
 _ISO_TIMESTAMP = re.compile(r"\d{4}-\d\d-\d\d(t\d\d:.+| [\d:.]+(z|\+[\d:]+))")
 _UNORDERED_DATE = re.compile(r"(\d\d?)[/-](\d\d?)[/-](\d{4}|\d\d)\b")
 _SERIAL_NUMBER = re.compile(r"[3-7]\d{4}([.,]\d+)?")
-_SERIAL_EPOCH = datetime(1899, 12, 30, tzinfo=BISHKEK)
+_SERIAL_EPOCH = datetime(1899, 12, 30, tzinfo=BISHKEK_TIME_ZONE)
 
 
 def parse_start(text: str) -> datetime:
@@ -89,7 +90,9 @@ def _parse_datetime(text: str, default_time: time) -> datetime:
         )
     try:
         moment = _read_datetime(text, default_time)
-        return (moment if moment.tzinfo else moment.replace(tzinfo=BISHKEK)).astimezone(BISHKEK)
+        if moment.tzinfo is None:
+            return moment.replace(tzinfo=BISHKEK_TIME_ZONE)
+        return moment.astimezone(BISHKEK_TIME_ZONE)
     except (ValueError, KeyError, OverflowError) as error:
         raise CellError(
             ImportErrorCode.INVALID_DATE,

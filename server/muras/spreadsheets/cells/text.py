@@ -3,12 +3,11 @@
 import re
 import unicodedata
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
+from muras.events.filters import BISHKEK_TIME_ZONE
 from muras.spreadsheets.errors import CellError
 from muras.spreadsheets.schemas import ImportErrorCode
 
-BISHKEK = ZoneInfo("Asia/Bishkek")
 LIST_SEPARATOR = "|"
 
 # Text pasted from Word or a web page brings no-break spaces and other line breaks.
@@ -42,7 +41,7 @@ def fold_keyword(text: str) -> str:
 
 def to_bishkek_time(moment: datetime) -> datetime:
     """Return the naive local time, since a spreadsheet has no time zones."""
-    return moment.astimezone(BISHKEK).replace(tzinfo=None, microsecond=0)
+    return moment.astimezone(BISHKEK_TIME_ZONE).replace(tzinfo=None, microsecond=0)
 
 
 def format_cell(value: object) -> str:
