@@ -29,7 +29,7 @@ export function TourHeader({ camera, scene, sceneTitle, venueName }: TourHeaderP
       <PassThroughView className="flex-row items-start gap-2">
         <BackButton isClose variant="overlay" />
         <View className="pointer-events-none flex-1 items-start">
-          <View className="min-h-touchTarget justify-center px-1">
+          <View className="min-h-touchTarget justify-center rounded-control bg-overlayLight px-3 py-0.5">
             <Text role="heading" variant="heading3" numberOfLines={2}>
               {sceneTitle}
             </Text>

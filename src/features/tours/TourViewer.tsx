@@ -19,7 +19,7 @@ import { TourUnavailable } from './TourUnavailable';
 import { useGyroscope } from './useGyroscope';
 import { useSceneTitle } from './useSceneTitle';
 
-const TOP_FADE_HEIGHT = 130;
+const TOP_FADE_HEIGHT = 80;
 const BOTTOM_FADE_HEIGHT = 220;
 
 export function TourViewer({ tour, firstScene }: { tour: Tour; firstScene: Scene }): ReactNode {
@@ -77,7 +77,7 @@ export function TourViewer({ tour, firstScene }: { tour: Tour; firstScene: Scene
           onPress: () => selectScene(target.id),
         }))}
       />
-      <EdgeFade edge="top" height={paddingTop + TOP_FADE_HEIGHT} opacity={0.9} />
+      <EdgeFade edge="top" height={paddingTop + TOP_FADE_HEIGHT} opacity={0.8} />
       <EdgeFade edge="bottom" height={paddingBottom + BOTTOM_FADE_HEIGHT} />
       <TourHeader
         camera={camera}
