@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 import type { Session } from '@/api/generated/types.gen';
 import { apiUrl } from './stack/settings';
@@ -7,6 +8,8 @@ export function createApiClient(session?: Session): AxiosInstance {
   const client = create({
     baseURL: apiUrl,
     proxy: false,
+    // A request on a reused socket fails when the server's idle timeout closes it at that moment.
+    httpAgent: new Agent({ keepAlive: false }),
     headers: session ? { Authorization: `Bearer ${session.token}` } : {},
   });
   client.interceptors.response.use(null, (error: unknown) => {
