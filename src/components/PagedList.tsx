@@ -1,12 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
-import { colors } from '@/theme/tokens';
 import { LoadError } from './LoadError';
 import { ListSkeleton } from './ui/Skeleton';
 import { TextButton } from './ui/TextButton';
+import { usePullToRefresh } from './usePullToRefresh';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'ListEmptyComponent'> {
   query: UseInfiniteQueryResult<unknown, unknown>;
@@ -23,13 +22,7 @@ export function PagedList<Item>({
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = usePullToRefresh(query.refetch);
 
   function loadNextPage(): void {
     // Joins a running request instead of restarting it.
@@ -55,15 +48,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={refreshControl}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={query.hasNextPage ? renderNextPageState() : ListFooterComponent}
       {...listProps}

@@ -29,6 +29,18 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen
+        name="EmailCode"
+        getComponent={() => require('@/screens/EmailCodeScreen').EmailCodeScreen}
+      />
+      <Stack.Screen
+        name="DisplayName"
+        getComponent={() => require('@/screens/DisplayNameScreen').DisplayNameScreen}
+      />
+      <Stack.Screen
+        name="Password"
+        getComponent={() => require('@/screens/PasswordScreen').PasswordScreen}
+      />
       {/* A native modal presentation would cover the sheets and toasts on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
         <Stack.Screen name="Tour" getComponent={() => require('@/screens/TourScreen').TourScreen} />

@@ -9,6 +9,8 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type SignInMode = 'signIn' | 'signUp';
+
 /** A form route edits the record with `id`, or creates one without it. */
 type FormParams = { id?: string };
 
@@ -21,7 +23,10 @@ export type RootStackParamList = {
   Article: { articleId: string };
   Tour: { tourId: string; venueId?: string };
   ReviewEditor: { venueId: string };
-  SignIn: undefined;
+  SignIn: { mode?: SignInMode } | undefined;
+  EmailCode: { email: string; isPasswordReset: boolean };
+  DisplayName: undefined;
+  Password: undefined;
   Settings: undefined;
   About: undefined;
   Editor: undefined;

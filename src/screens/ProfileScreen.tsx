@@ -1,6 +1,25 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { useTabListPadding } from '@/components/ui/insets';
+import { SignInPanel } from '@/features/auth/SignInPanel';
+import { PublisherFooter } from '@/features/profile/PublisherFooter';
+import { SettingsButton } from '@/features/profile/SettingsButton';
+import { UserProfile } from '@/features/profile/UserProfile';
+import { useSessionStore } from '@/stores/session';
 
 export function ProfileScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const user = useSessionStore(state => state.session?.user);
+  const bottomPadding = useTabListPadding();
+  if (!user) {
+    return (
+      <SignInPanel
+        lead={t('app.tagline')}
+        barButton={<SettingsButton />}
+        footer={<PublisherFooter isTaglineHidden />}
+        bottomPadding={bottomPadding}
+      />
+    );
+  }
+  return <UserProfile key={user.id} user={user} />;
 }

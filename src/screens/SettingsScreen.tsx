@@ -1,6 +1,21 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { AccountSection } from '@/features/auth/account/AccountSection';
+import { useAccountLanguageSync } from '@/features/auth/account/useAccountLanguageSync';
+import { OfflineDataSection } from '@/features/downloads/OfflineDataSection';
+import { LanguageSection } from '@/features/profile/LanguageSection';
+import { PublisherFooter } from '@/features/profile/PublisherFooter';
 
 export function SettingsScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  useAccountLanguageSync();
+  return (
+    <ScrollScreen title={t('profile.settings.title')} className="gap-6">
+      <LanguageSection />
+      <OfflineDataSection />
+      <AccountSection />
+      <PublisherFooter />
+    </ScrollScreen>
+  );
 }

@@ -6,6 +6,7 @@ import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { LoadErrorScreen } from '@/components/LoadError';
 import { Group } from '@/components/ui/Group';
 import { SaveForOfflineRow } from '@/features/downloads/SaveForOfflineRow';
+import { FavoriteButton } from '@/features/favorites/FavoriteButton';
 import { ShareVenueButton } from '@/features/venues/ShareVenueButton';
 import { useVenue } from '@/features/venues/useVenue';
 import { VenueActions } from '@/features/venues/VenueActions';
@@ -35,7 +36,12 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
       title={localize(summary.name).text}
       heroHeight={HERO_HEIGHT}
       hero={<ImageCarousel imageKeys={venue?.photoKeys ?? coverKeys} />}
-      actions={<ShareVenueButton venue={summary} />}
+      actions={
+        <>
+          <ShareVenueButton venue={summary} />
+          <FavoriteButton venue={summary} variant="overlay" />
+        </>
+      }
     >
       <View className="gap-4 px-screenMargin">
         <VenueHeading venue={summary} />

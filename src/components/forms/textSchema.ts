@@ -16,15 +16,14 @@ interface LengthLimits {
 export function createTextSchema(
   t: TFunction,
   { minLength = 0, maxLength = Infinity }: LengthLimits,
+  { isTrimmed } = { isTrimmed: true },
 ): z.ZodString {
   const tooShortMessage =
     minLength > 1 ? t('validation.minLength', { count: minLength }) : t('fieldErrors.required');
-  return z
-    .string()
-    .trim()
-    .refine(text => countCharacters(text) >= minLength, tooShortMessage)
+  return (isTrimmed ? z.string().trim() : z.string())
+    .refine(text => Array.from(text).length >= minLength, tooShortMessage)
     .refine(
-      text => countCharacters(text) <= maxLength,
+      text => Array.from(text).length <= maxLength,
       t('validation.maxLength', { count: maxLength }),
     );
 }

@@ -1,0 +1,68 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/components/forms/FormScrollView';
+import { EdgeFade } from '@/components/ui/gradients';
+import { useBottomInset } from '@/components/ui/insets';
+import { Mark } from '@/components/ui/Mark';
+import { StatusBarScrim } from '@/components/ui/StatusBarScrim';
+import { Text } from '@/components/ui/Text';
+import { sizes } from '@/theme/tokens';
+
+const MARK_SIZE = 42;
+const MIN_ILLUSTRATION_HEIGHT = 150;
+const MAX_ILLUSTRATION_HEIGHT = 330;
+
+export interface AuthLayoutProps {
+  illustration: number;
+  title: string;
+  /** The height kept for the form and the keyboard. The illustration takes the remainder. */
+  reservedHeight: number;
+  /** An overlay button at the top of the illustration. */
+  barButton: ReactNode;
+  /** Replaces the safe area's bottom padding, to clear the tab bar. */
+  bottomPadding?: number;
+  children: ReactNode;
+}
+
+/** An illustration, the mark with a title, and a form that scrolls above the keyboard. */
+export function AuthLayout({
+  illustration,
+  title,
+  reservedHeight,
+  barButton,
+  bottomPadding,
+  children,
+}: AuthLayoutProps): ReactNode {
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const freeHeight = useWindowDimensions().height - reservedHeight;
+  const height = Math.min(Math.max(freeHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
+  return (
+    <View className="flex-1 bg-background">
+      <FormScrollView className="">
+        <View style={{ height, paddingTop: topInset }}>
+          <Image alt="" source={illustration} style={StyleSheet.absoluteFill} />
+          <EdgeFade edge="bottom" height="30%" />
+          <View className="h-navigationBar flex-row items-center px-floatingMargin">
+            {barButton}
+          </View>
+        </View>
+        <View
+          className="-mt-3 gap-3 px-screenMargin"
+          style={{ paddingBottom: bottomPadding ?? bottomInset + sizes.floatingMargin }}
+        >
+          <View className="flex-row items-center gap-3">
+            <Mark size={MARK_SIZE} />
+            <Text role="heading" variant="heading1" className="flex-1">
+              {title}
+            </Text>
+          </View>
+          {children}
+        </View>
+      </FormScrollView>
+      <StatusBarScrim />
+    </View>
+  );
+}

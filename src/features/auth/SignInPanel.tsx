@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/ui/Text';
+import type { SignInMode } from '@/navigation/types';
+import { useSignInRequestStore } from '@/stores/signInRequest';
+import towerImage from '../../../assets/images/burana-tower.jpg';
+import { AuthLayout, type AuthLayoutProps } from './AuthLayout';
+import { CredentialsForm } from './CredentialsForm';
+
+const FORM_HEIGHT = 540;
+
+interface SignInPanelProps extends Pick<AuthLayoutProps, 'barButton' | 'bottomPadding'> {
+  /** Replaces the reason for signing in. */
+  lead?: string;
+  initialMode?: SignInMode;
+  footer?: ReactNode;
+}
+
+export function SignInPanel({
+  lead,
+  initialMode = 'signIn',
+  footer,
+  ...layoutProps
+}: SignInPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const [reason] = useState(() => useSignInRequestStore.getState().request?.reason);
+  return (
+    <AuthLayout
+      illustration={towerImage}
+      title={t('app.name')}
+      reservedHeight={FORM_HEIGHT + (layoutProps.bottomPadding ?? 0)}
+      {...layoutProps}
+    >
+      <Text variant="lead" color="onSurfaceVariant">
+        {lead ?? t(`auth.reasons.${reason ?? 'default'}`)}
+      </Text>
+      <CredentialsForm initialMode={initialMode} />
+      {footer}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getModerationCountsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { Badge } from '@/components/ui/Badge';
+import { ListRow } from '@/components/ui/ListRow';
+
+export function EditorAreaRow(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useQuery(getModerationCountsOptions()).data?.reported ?? 0;
+  return (
+    <View className="rounded-group border border-accent/40 bg-accent/10">
+      <ListRow
+        icon={ShieldCheck}
+        title={t('profile.editor.title')}
+        subtitle={t('profile.editor.subtitle')}
+        trailing={
+          count > 0 && <Badge color="warning" label={t('profile.editor.reports', { count })} />
+        }
+        hasChevron
+        onPress={() => navigation.navigate('Editor')}
+      />
+    </View>
+  );
+}
