@@ -35,6 +35,7 @@ interface ImageCarouselProps {
 export function ImageCarousel({ imageKeys, kind }: ImageCarouselProps): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
@@ -49,14 +50,14 @@ export function ImageCarousel({ imageKeys, kind }: ImageCarouselProps): ReactNod
         initialNumToRender={1}
         windowSize={3}
         getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
         onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
             aria-label={t('photo.position', { position: index + 1, total: imageKeys.length })}
             onPress={() => setViewerIndex(index)}
-            className="grow"
-            style={{ width }}
+            style={{ width, height }}
           >
             <MediaImage mediaKey={item} size="preview" kind={kind} className="flex-1" />
           </Pressable>
