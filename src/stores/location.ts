@@ -1,8 +1,8 @@
 import * as Location from 'expo-location';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Coordinates } from '@/geo/coordinates';
+import { useIsInForeground } from './foreground';
 
 const MAX_LAST_FIX_AGE_MS = 10 * 60_000;
 
@@ -67,18 +67,10 @@ async function watchPosition(): Promise<Location.LocationSubscription | null> {
   }
 }
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
 /** Keeps the store current while the app is in the foreground. It never prompts. Mount it once. */
 export function useLocationTracking(): void {
   const isGranted = useLocationStore(state => state.permission === 'granted');
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     // The user may have changed the permission in the system settings.

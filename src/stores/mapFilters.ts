@@ -7,7 +7,7 @@ export interface MapFilters {
   region: Region | null;
 }
 
-interface MapFiltersState extends MapFilters {
+export interface MapFiltersState extends MapFilters {
   /** Increments with each choice of a region, so that choosing the same one frames it again. */
   regionChoiceCount: number;
 }

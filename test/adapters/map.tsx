@@ -8,7 +8,7 @@ import type {
 } from '@/adapters/map';
 import type { Camera } from '@/geo/camera';
 
-/** The map's accessibility value, such as `42.8766, 74.6055, zoom 15`. */
+/** The map's accessibility value, such as `42.8766, 74.6068, zoom 15`. */
 function formatCamera({ center, zoom }: Camera) {
   return `${center.lat.toFixed(4)}, ${center.lon.toFixed(4)}, zoom ${Math.floor(zoom)}`;
 }

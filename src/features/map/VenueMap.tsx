@@ -38,9 +38,13 @@ export function VenueMap(props: VenueMapProps): ReactNode {
     return `${localize(name).text}, ${t(`venueTypes.${type}`)}`;
   }
 
+  function getLabel(venue: VenueSummary): string {
+    return shortenName(localize(venue.name).text);
+  }
+
   function createVenueMarker(venue: VenueSummary): MapMarker {
-    const hasLabel = hasRoomForLabel(venue, venues, zoom);
-    const label = hasLabel ? shortenName(localize(venue.name).text) : null;
+    const hasLabel = hasRoomForLabel(venue, { points: venues, zoom, getLabel });
+    const label = hasLabel ? getLabel(venue) : null;
     return {
       view: <VenueMarker type={venue.type} label={label} />,
       anchor: getVenueMarkerAnchor(hasLabel),

@@ -3,7 +3,7 @@ import { clampZoom, fitCamera, MAX_ZOOM, type Camera, type Size } from '@/geo/ca
 import type { Coordinates } from '@/geo/coordinates';
 
 /** Shows a few city blocks, and the markers' labels. */
-export const STREET_ZOOM = 15.5;
+export const STREET_ZOOM = 15.2;
 
 const MARKER_MARGIN = 56;
 const CLUSTER_ZOOM_STEP = 2;

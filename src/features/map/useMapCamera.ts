@@ -27,7 +27,8 @@ export function useMapCamera(results: VenueResults, visibleSize: Size): MapCamer
     if (results.venues.length > 0) moveCamera(framePositions(results.venues, visibleSize));
   });
 
-  const { regionChoiceCount, hasCatalog } = results;
+  const { hasCatalog } = results;
+  const { regionChoiceCount } = results.filters;
   useEffect(() => {
     if (regionChoiceCount > 0 && hasCatalog) frameResults();
   }, [regionChoiceCount, hasCatalog]);

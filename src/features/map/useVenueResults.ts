@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 import { listVenuesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { VenueSummary } from '@/api/generated/types.gen';
-import { useMapFiltersStore } from '@/stores/mapFilters';
+import { useMapFiltersStore, type MapFiltersState } from '@/stores/mapFilters';
 import { matchVenues } from './search/matchVenues';
 import { useServerSearch } from './search/useServerSearch';
 
@@ -15,7 +15,8 @@ export interface VenueResults {
   venues: VenueSummary[];
   /** The trimmed text that `venues` match. */
   searchText: string;
-  regionChoiceCount: number;
+  /** The filters that `venues` reflect. They can lag the store by a render. */
+  filters: MapFiltersState;
   /** Whether more venues may still arrive. */
   isPending: boolean;
   /** The catalog's query, if it failed with nothing stored. */
@@ -27,7 +28,7 @@ export function useVenueResults(): VenueResults {
   const catalog = catalogQuery.data?.items ?? NO_VENUES;
   // The chips and the search field repaint first; the markers and the list follow.
   const filters = useDeferredValue(useMapFiltersStore());
-  const { type, region, regionChoiceCount } = filters;
+  const { type, region } = filters;
   const searchText = filters.searchText.trim();
   const search = useServerSearch({ searchText, type, region });
 
@@ -47,7 +48,7 @@ export function useVenueResults(): VenueResults {
     hasCatalog: catalog.length > 0,
     venues,
     searchText,
-    regionChoiceCount,
+    filters,
     isPending: catalogQuery.isPending || search.isPending,
     failedQuery: catalogQuery.isError && !catalogQuery.data ? catalogQuery : null,
   };

@@ -31,7 +31,7 @@ export function VenueFacts({ venue }: { venue: Venue }): ReactNode {
         <ListRow
           icon={MapPin}
           title={address.text}
-          subtitle={t(`regions.${venue.region}`)}
+          subtitle={t('venues.address')}
           hasChevron
           onPress={() => showRouteMenu(venue)}
         >

@@ -25,6 +25,7 @@ export function ListHeader({
   return (
     <View className="flex-row items-center gap-3 px-screenMargin">
       <Touchable
+        aria-label={venueCount === null ? title : `${title}: ${venueCount}`}
         aria-expanded={isExpanded}
         onPress={onToggle}
         className="min-h-touchTarget flex-1 flex-row items-center gap-2.5"

@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
@@ -37,6 +37,7 @@ interface VenueListProps {
 export function VenueList({ venues, results, onVenuePress }: VenueListProps): ReactNode {
   const { t } = useTranslation();
   const renderScrollComponent = useBottomSheetScrollableCreator();
+  const listRef = useRef<FlashListRef<VenueSummary>>(null);
   const paddingBottom = useTabListPadding();
   const origin = useCoordinates() ?? BISHKEK;
   const isRanked = results.searchText !== '';
@@ -45,9 +46,14 @@ export function VenueList({ venues, results, onVenuePress }: VenueListProps): Re
     [venues, origin, isRanked],
   );
 
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [results.filters]);
+
   return (
     <View role="region" aria-label={t('map.list.label')} className="flex-1">
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={venue => venue.id}
         renderItem={({ item }) => <Row venue={item} onPress={onVenuePress} />}

@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { LoadError } from '@/components/LoadError';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import { clearMapFilters } from '@/stores/mapFilters';
 import type { VenueResults } from '../useVenueResults';
 
-/** What the list shows while it has no rows. */
+/** Says why the list has no rows. */
 export function VenueListPlaceholder({ results }: { results: VenueResults }): ReactNode {
   const { t } = useTranslation();
   if (results.failedQuery) return <LoadError query={results.failedQuery} isCompact />;
-  if (results.isPending) return <ListSkeleton />;
   if (!results.hasCatalog) {
     return (
       <EmptyState

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useCoordinates } from '@/stores/location';
 import type { MapLayout } from '../useMapLayout';
 import type { MapPanel } from '../useMapPanel';
@@ -51,7 +52,11 @@ export function VenueSheet({ results, panel, layout, onVenuePress }: VenueSheetP
         />
       }
     >
-      <VenueList venues={venues} results={results} onVenuePress={onVenuePress} />
+      {isLoading ? (
+        <ListSkeleton className="px-screenMargin" />
+      ) : (
+        <VenueList venues={venues} results={results} onVenuePress={onVenuePress} />
+      )}
     </ListSheet>
   );
 }

@@ -5,10 +5,10 @@ import type { VenueType } from '@/api/generated/types.gen';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { venueTypeStyles } from '@/theme/categories';
-import { colors, getTint, sizes } from '@/theme/tokens';
-import { LABEL_SIZE } from './labelPlacement';
+import { colors, getTint, sizes, typography } from '@/theme/tokens';
+import { MAX_LABEL_SIZE } from './labelPlacement';
 
-const LABELED_HEIGHT = sizes.touchTarget + LABEL_SIZE.height;
+const LABELED_HEIGHT = sizes.touchTarget + MAX_LABEL_SIZE.height;
 
 /** Returns the anchor that puts the disc's center on the venue. */
 export function getVenueMarkerAnchor(hasLabel: boolean): MapMarker['anchor'] {
@@ -28,7 +28,7 @@ export function VenueMarker({ type, label }: { type: VenueType; label: string | 
         </View>
       </View>
       {label ? (
-        <View className="-mt-0.5 max-w-full rounded-tag bg-overlay px-1.5 py-0.5">
+        <View className="-mt-0.5 max-w-full rounded-lg bg-overlay px-1.5 py-0.5">
           <Text
             variant="caption"
             color={color}
@@ -45,6 +45,10 @@ export function VenueMarker({ type, label }: { type: VenueType; label: string | 
 }
 
 const styles = StyleSheet.create({
-  labeled: { maxWidth: LABEL_SIZE.width, height: LABELED_HEIGHT },
-  label: { textAlign: 'center', lineHeight: 14 },
+  labeled: { maxWidth: MAX_LABEL_SIZE.width, height: LABELED_HEIGHT },
+  label: {
+    textAlign: 'center',
+    fontSize: typography.overline.fontSize,
+    lineHeight: typography.overline.lineHeight,
+  },
 });

@@ -1,29 +1,44 @@
 import type { MapPoint } from '@/adapters/map';
+import type { Size } from '@/geo/camera';
 import { getWorldSize } from '@/geo/mercator';
 
-export const LABEL_SIZE = { width: 112, height: 32 };
+/** Two lines of text. */
+export const MAX_LABEL_SIZE: Size = { width: 116, height: 32 };
 
 const MIN_LABEL_ZOOM = 15;
-/** Between the radii of a venue's disc and a cluster's. */
-const DISC_RADIUS = 20;
+const DISC_RADIUS = 18;
+const CHARACTER_WIDTH = 6.2;
+const LABEL_PADDING = 12;
 
-/** Whether a label under `point` would cover no marker of `neighbors`, nor a label below it. */
-export function hasRoomForLabel(
-  point: MapPoint,
-  neighbors: readonly MapPoint[],
-  zoom: number,
+interface MarkerScene<Point> {
+  points: readonly Point[];
+  zoom: number;
+  getLabel: (point: Point) => string;
+}
+
+function estimateLabelSize(label: string): Size {
+  const width = label.length * CHARACTER_WIDTH + LABEL_PADDING;
+  return width < MAX_LABEL_SIZE.width
+    ? { width, height: MAX_LABEL_SIZE.height / 2 }
+    : MAX_LABEL_SIZE;
+}
+
+/** Whether a label under `point` would cover no other marker. Of two labels, the lower wins. */
+export function hasRoomForLabel<Point extends MapPoint>(
+  point: Point,
+  { points, zoom, getLabel }: MarkerScene<Point>,
 ): boolean {
   if (zoom < MIN_LABEL_ZOOM) return false;
+  const { width, height } = estimateLabelSize(getLabel(point));
   const dpPerLonDegree = getWorldSize(zoom) / 360;
   const dpPerLatDegree = dpPerLonDegree / Math.cos((point.lat * Math.PI) / 180);
 
-  return !neighbors.some(neighbor => {
-    const offsetX = Math.abs(neighbor.lon - point.lon) * dpPerLonDegree;
+  return !points.some(neighbor => {
     const offsetY = (point.lat - neighbor.lat) * dpPerLatDegree;
-    if (offsetY < 0 || neighbor.id === point.id) return false;
-    const coversDisc =
-      offsetX < LABEL_SIZE.width / 2 + DISC_RADIUS && offsetY < LABEL_SIZE.height + 2 * DISC_RADIUS;
-    const coversLabel = offsetX < LABEL_SIZE.width && offsetY < LABEL_SIZE.height;
-    return coversDisc || coversLabel;
+    if (offsetY < 0 || offsetY > height + 2 * DISC_RADIUS || neighbor === point) return false;
+    const gap = Math.abs(neighbor.lon - point.lon) * dpPerLonDegree - width / 2;
+    if (gap > MAX_LABEL_SIZE.width / 2) return false;
+    const coversLabel = offsetY < height && gap < estimateLabelSize(getLabel(neighbor)).width / 2;
+    return gap < DISC_RADIUS || coversLabel;
   });
 }

@@ -7,6 +7,7 @@ import type { City, CityPlan, Street } from './cityPlans';
 
 /** A street's name repeats at this interval, in pixels. */
 const NAME_INTERVAL = 520;
+const REGION_ZOOM = 6.5;
 const MINOR_NAME_ZOOM = 14.5;
 const LOCAL_ROAD_NAME_ZOOM = 16;
 
@@ -35,8 +36,8 @@ export function drawCityName(
   const names: Record<string, string> = city.name;
   const { x, y } = projectToScreen(viewport, city.center);
   context.font = `13px ${fontFamilies.sansMedium}`;
-  // Above the center, where the city's cluster marker lies.
-  drawName(context, names[language], { x, y: y - 36 });
+  // Close up, the name clears the city's own cluster; from afar, that would misplace it.
+  drawName(context, names[language], { x, y: viewport.zoom < REGION_ZOOM ? y : y - 36 });
 }
 
 function isNamed({ roadClass }: Street, zoom: number): boolean {

@@ -1,0 +1,122 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
+import { createText, createVenue } from './support/factories/content';
+import { expect, test } from './support/fixtures';
+
+const OPERA = { name: createText('Opera'), type: 'theater', lat: 42.8781, lon: 74.6075 } as const;
+const PUPPETS = { name: createText('Puppets'), type: 'theater', lat: 42.875, lon: 74.604 } as const;
+const TASH_RABAT = {
+  name: { ru: 'Таш-Рабат', ky: 'Таш-Рабат', en: 'Tash Rabat' },
+  type: 'monument',
+  region: 'naryn',
+  lat: 40.8231,
+  lon: 75.2887,
+} as const;
+
+const getMap = (page: Page) => page.getByRole('group', { name: 'Map of places' });
+const getMarkers = (page: Page) => getMap(page).getByRole('button');
+const getRows = (page: Page) =>
+  page.getByRole('region', { name: 'List of places' }).getByRole('button');
+
+test('acceptance 1: a guest without location sees Bishkek and its published venues', async ({
+  page,
+  app,
+  editor,
+}) => {
+  await createVenue(editor);
+  await createVenue(editor, { ...OPERA, status: 'draft' });
+
+  await app.open();
+
+  await expect(getMap(page)).toHaveAttribute('data-center', /^42\.87\d+, 74\.60\d+$/);
+  await expect(getMarkers(page)).toHaveAccessibleName('History Museum, Museum');
+  await expect(page.getByRole('tab', { name: 'Map' })).toHaveAttribute('aria-selected', 'true');
+  await expectAccessible(page);
+});
+
+test('acceptance 2: the Theaters chip leaves only theater markers', async ({
+  page,
+  app,
+  editor,
+}) => {
+  await Promise.all([{}, OPERA, PUPPETS].map(fields => createVenue(editor, fields)));
+  await app.open();
+  await expect(getMarkers(page)).toHaveCount(3);
+
+  await page.getByRole('radio', { name: 'Theaters' }).tap();
+
+  await expect(getMarkers(page)).toHaveCount(2);
+  await expect(getMap(page).getByRole('button', { name: /, Theater$/ })).toHaveCount(2);
+});
+
+test('the map moves to a user in Osh', async ({ page, app }) => {
+  await app.grantLocation({ latitude: 40.5283, longitude: 72.7985 });
+
+  await app.open();
+
+  await expect(getMap(page)).toHaveAttribute('data-center', /^40\.52\d+, 72\.79\d+$/);
+});
+
+test('a marker leads through its preview card to the venue', async ({ page, app, editor }) => {
+  await createVenue(editor);
+  await app.grantLocation();
+  await app.open();
+
+  await getMarkers(page).tap();
+  const card = page.getByRole('region', { name: 'Selected place' });
+  await expect(card).toContainText(/No reviews yet · 130\sm/);
+  await card.getByRole('button', { name: 'Details' }).tap();
+
+  await expect(page.getByText('Exhibits from the Bronze Age to the present.')).toBeVisible();
+});
+
+test('a tap on a cluster separates its venues', async ({ page, app, editor }) => {
+  await createVenue(editor);
+  await createVenue(editor, { ...OPERA, lat: 42.8777, lon: 74.6047 });
+  await app.open();
+
+  await page.getByRole('button', { name: 'Group of 2 places' }).tap();
+
+  await expect(getMarkers(page)).toHaveCount(2);
+});
+
+test('search finds a venue despite a typo', async ({ page, app, editor }) => {
+  await Promise.all([{}, TASH_RABAT].map(fields => createVenue(editor, fields)));
+  await app.open();
+
+  await page.getByRole('searchbox').fill('tash rabad');
+
+  await expect(getRows(page)).toHaveText([/Tash Rabat/]);
+});
+
+test('choosing a region frames its venues', async ({ page, app, editor }) => {
+  await Promise.all([{}, TASH_RABAT].map(fields => createVenue(editor, fields)));
+  await app.open();
+
+  await page.getByRole('button', { name: 'Region: Whole country' }).tap();
+  await page.getByRole('radio', { name: 'Naryn Region' }).tap();
+
+  await expect(getMap(page)).toHaveAttribute('data-center', '40.8231, 75.2887');
+  await expect(getMarkers(page)).toHaveAccessibleName('Tash Rabat, Monument');
+});
+
+test('after an offline restart, search finds a venue with its distance and coordinates', async ({
+  page,
+  app,
+  network,
+  editor,
+}) => {
+  await Promise.all([{}, TASH_RABAT].map(fields => createVenue(editor, fields)));
+  await app.grantLocation();
+  await app.open();
+  await expect(getMarkers(page)).toHaveCount(1);
+  await network.disconnect();
+  await app.open();
+
+  await page.getByRole('searchbox').fill('tash');
+  await expect(getRows(page)).toHaveText([/235\skm.*Tash Rabat/]);
+  await getRows(page).tap();
+
+  await expect(page.getByText('40.82310, 75.28870')).toBeVisible();
+  await expect(page.getByText(/235\skm south of you/)).toBeVisible();
+});
