@@ -15,7 +15,10 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-maps', () => jest.requireActual('../reactNativeMaps'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-location', () => jest.requireActual('../expoLocation'));
+jest.mock('expo-image-picker', () => jest.requireActual('../expoImagePicker'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('../expoImageManipulator'));
 
 // Jest resolves a package's `main` entry, where Metro resolves its `react-native` entry.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
