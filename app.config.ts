@@ -18,11 +18,13 @@ const MAP_APP_SCHEMES = ['dgis', 'yandexmaps', 'geo'];
 // Libraries and the project template declare these; the app uses none of them.
 const BLOCKED_ANDROID_PERMISSIONS = [
   'ACTIVITY_RECOGNITION',
+  'READ_CALENDAR',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
   'READ_MEDIA_VIDEO',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
+  'WRITE_CALENDAR',
 ].map(name => `android.permission.${name}`);
 
 // iOS shows these on a phone that is set to none of the three languages.

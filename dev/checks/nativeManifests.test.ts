@@ -26,9 +26,7 @@ describe('the generated Android manifest', () => {
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'INTERNET',
-      'READ_CALENDAR',
       'VIBRATE',
-      'WRITE_CALENDAR',
       'WRITE_EXTERNAL_STORAGE',
     ]);
   });

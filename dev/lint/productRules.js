@@ -10,7 +10,8 @@ const baseLayers = ['api', 'offline', 'stores', 'i18n', 'adapters', 'geo', 'them
 
 const layerZones = [
   { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e'] },
-  { target: baseLayers, from: './src/components' },
+  // The iOS date picker is a bare view, so its adapter supplies the app's dialog around it.
+  { target: baseLayers, from: './src/components', except: ['./dateTime/PickerDialog.tsx'] },
   { target: [...baseLayers, './src/components'], from: './src/features' },
   { target: [...baseLayers, './src/components', './src/features'], from: './src/screens' },
   {

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { CalendarAdapter } from './calendar';
 import type { DatePickerAdapter } from './datePicker';
 import type { DeviceMotionAdapter } from './deviceMotion';
 import type { FileStore } from './fileStore';
@@ -7,6 +8,7 @@ import type { SecureStorage } from './secureStorage';
 
 /** What runs only on a phone. The entry point hands the implementations to `App`. */
 export interface Adapters {
+  calendar: CalendarAdapter;
   datePicker: DatePickerAdapter;
   deviceMotion: DeviceMotionAdapter;
   fileStore: FileStore;

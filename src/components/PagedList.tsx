@@ -11,6 +11,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'ListEmptyComp
   query: UseInfiniteQueryResult<unknown, unknown>;
   /** Shown when the query has loaded and `data` is empty. */
   emptyState: ReactElement;
+  /** What a pull to refresh runs, when the screen shows more than `query`. */
+  refetch?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -18,11 +20,12 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'ListEmptyComp
 export function PagedList<Item>({
   query,
   emptyState,
+  refetch = query.refetch,
   ListFooterComponent,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(refetch);
 
   function loadNextPage(): void {
     // Joins a running request instead of restarting it.

@@ -1,6 +1,55 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { useNow } from '@/components/useNow';
+import { useRequireConnection } from '@/components/useRequireConnection';
+import { hasActiveFilters } from '@/features/events/filters/eventFilters';
+import { FilterChips } from '@/features/events/filters/FilterChips';
+import { FilterSheet } from '@/features/events/filters/FilterSheet';
+import { useEventFilters } from '@/features/events/filters/filterStore';
+import { EventFeed } from '@/features/events/list/EventFeed';
+import { getBishkekDay } from '@/i18n/bishkekTime';
+import { useIsOffline } from '@/offline/connectivity';
 
 export function EventsScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const now = useNow();
+  const today = getBishkekDay(now);
+  const filters = useEventFilters(today);
+  const isOffline = useIsOffline();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useRequireConnection()(() => setIsSheetOpen(true));
+  if (isOffline && isSheetOpen) setIsSheetOpen(false);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('tabs.events')}
+        trailing={
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t('events.filters.title')}
+            color={hasActiveFilters(filters) ? 'accentLight' : 'onSurface'}
+            onPress={openSheet}
+          />
+        }
+      />
+      <FilterChips filters={filters} today={today} onOpenSheet={openSheet} />
+      {/* New filters start a new list, without the previous rows or scroll position. */}
+      <EventFeed
+        key={JSON.stringify(filters)}
+        filters={filters}
+        now={now}
+        onChangeDates={openSheet}
+      />
+      <FilterSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        filters={filters}
+        today={today}
+      />
+    </Screen>
+  );
 }

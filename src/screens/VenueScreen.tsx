@@ -6,6 +6,7 @@ import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { LoadErrorScreen } from '@/components/LoadError';
 import { Group } from '@/components/ui/Group';
 import { SaveForOfflineRow } from '@/features/downloads/SaveForOfflineRow';
+import { VenueEvents } from '@/features/events/venue/VenueEvents';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
 import { ShareVenueButton } from '@/features/venues/ShareVenueButton';
 import { useVenue } from '@/features/venues/useVenue';
@@ -58,6 +59,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
           </Group>
         )}
       </View>
+      {venue && <VenueEvents key={venueId} venueId={venueId} />}
     </HeroScreen>
   );
 }

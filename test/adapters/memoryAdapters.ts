@@ -1,3 +1,4 @@
+import { createMemoryCalendar } from './calendar';
 import { stubDatePicker } from './datePicker';
 import { createMemoryDeviceMotion } from './deviceMotion';
 import { createMemoryFileStore } from './fileStore';
@@ -6,6 +7,7 @@ import { createMemorySecureStorage } from './secureStorage';
 
 export function createMemoryAdapters() {
   return {
+    calendar: createMemoryCalendar(),
     datePicker: stubDatePicker,
     deviceMotion: createMemoryDeviceMotion(),
     fileStore: createMemoryFileStore(),

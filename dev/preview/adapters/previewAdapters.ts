@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters/context';
+import { previewCalendar } from './calendar';
 import { previewDatePicker } from './datePicker';
 import { previewDeviceMotion } from './deviceMotion';
 import { previewFileStore } from './fileStore';
@@ -6,6 +7,7 @@ import { previewMap } from './map/previewMap';
 import { previewSecureStorage } from './secureStorage';
 
 export const previewAdapters: Adapters = {
+  calendar: previewCalendar,
   datePicker: previewDatePicker,
   deviceMotion: previewDeviceMotion,
   fileStore: previewFileStore,

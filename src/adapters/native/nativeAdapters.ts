@@ -1,4 +1,5 @@
 import type { Adapters } from '../context';
+import { nativeCalendar } from './calendar';
 import { nativeDatePicker } from './datePicker/nativeDatePicker';
 import { nativeDeviceMotion } from './deviceMotion';
 import { nativeFileStore } from './fileStore';
@@ -6,6 +7,7 @@ import { nativeMap } from './map/nativeMap';
 import { nativeSecureStorage } from './secureStorage';
 
 export const nativeAdapters: Adapters = {
+  calendar: nativeCalendar,
   datePicker: nativeDatePicker,
   deviceMotion: nativeDeviceMotion,
   fileStore: nativeFileStore,

@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { scenario } from './support/scenario';
+import { findSeededId } from './support/seed';
+
+const NO_EVENTS = { items: [], nextCursor: null };
+const OPERA_THEATER = 'оперы и балета';
+
+async function waitForEvents(page: Page): Promise<void> {
+  await page
+    .getByText(/^\d\d:\d\d$/)
+    .first()
+    .waitFor();
+}
+
+async function openFilters(page: Page, t: TFunction): Promise<void> {
+  await waitForEvents(page);
+  await page.getByRole('button', { name: t('events.filters.title') }).tap();
+  await page.getByRole('button', { name: t('events.filters.show') }).waitFor();
+}
+
+scenario('list', async ({ page, app }) => {
+  await app.grantLocation();
+  await app.open('/events');
+  await waitForEvents(page);
+});
+
+scenario('list-scrolled', async ({ page, app }) => {
+  await app.grantLocation();
+  await app.open('/events');
+  await waitForEvents(page);
+  await page.mouse.move(180, 450);
+  await page.mouse.wheel(0, 900);
+});
+
+scenario('list-filtered', async ({ page, app, t }) => {
+  await app.grantLocation();
+  await app.open('/events');
+  await page.getByRole('switch', { name: t('events.filters.weekendChip') }).tap();
+  await page.getByRole('switch', { name: t('events.filters.nearby') }).tap();
+  await page.getByRole('switch', { name: t('events.filters.freeChip') }).tap();
+});
+
+scenario('list-loading', async ({ page, app, network }) => {
+  await network.holdRequests('/events');
+  await app.open('/events');
+  await page.getByRole('progressbar').waitFor();
+});
+
+scenario('list-empty', async ({ page, app, network, t }) => {
+  await network.stubResponses('/events', NO_EVENTS);
+  await app.open('/events');
+  await page.getByRole('switch', { name: t('events.filters.freeChip') }).tap();
+  await page.getByText(t('events.empty.filteredTitle')).waitFor();
+});
+
+scenario('list-error', async ({ page, app, network, t }) => {
+  await network.failRequests('/events');
+  await app.open('/events');
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+});
+
+scenario('list-offline', async ({ page, app, network, t }) => {
+  await app.open('/events');
+  await waitForEvents(page);
+  await network.disconnect();
+  await app.open('/events');
+  await page.getByText(t('events.filters.offline')).waitFor();
+  await waitForEvents(page);
+});
+
+scenario('filters', async ({ page, app, t }) => {
+  await app.open('/events');
+  await openFilters(page, t);
+  await page.getByRole('checkbox', { name: t('events.categories.concert') }).tap();
+});
+
+scenario('date-picker', async ({ page, app, t }) => {
+  await app.open('/events');
+  await openFilters(page, t);
+  await page.getByRole('button', { name: new RegExp(`^${t('events.filters.to')}: `) }).tap();
+  await page.getByRole('button', { name: t('common.done') }).waitFor();
+});
+
+scenario('detail', async ({ page, app, t }) => {
+  await app.grantLocation();
+  await app.open(`/events/${await findSeededId('events', 'комуз')}`);
+  await page.getByRole('button', { name: t('events.calendar.add') }).waitFor();
+});
+
+scenario('detail-exhibition', async ({ page, app, t }) => {
+  await app.open(`/events/${await findSeededId('events', 'шырдак')}`);
+  await page.getByRole('button', { name: t('route.action') }).waitFor();
+  await page.mouse.move(180, 450);
+  await page.mouse.wheel(0, 900);
+});
+
+scenario('detail-cancelled', async ({ page, app, t }) => {
+  await app.open(`/events/${await findSeededId('events', '', 'cancelled')}`);
+  await page.getByText(t('events.cancelled')).waitFor();
+});
+
+scenario('detail-loading', async ({ page, app, network }) => {
+  await network.holdRequests(/^\/events\/.+/);
+  await app.open(`/events/${await findSeededId('events')}`);
+  await page.getByRole('progressbar').waitFor();
+});
+
+scenario('detail-withdrawn', async ({ page, app, t }) => {
+  await app.open(`/events/${await findSeededId('events', '', 'draft')}`);
+  await page.getByText(t('loadError.notFoundMessage')).waitFor();
+});
+
+scenario('venue-carousel', async ({ page, app, t }) => {
+  await app.open(`/venues/${await findSeededId('venues', OPERA_THEATER)}`);
+  await page
+    .getByRole('heading', { name: t('events.atVenue') })
+    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+});
+
+scenario('venue-schedule', async ({ page, app }) => {
+  await app.open(`/venues/${await findSeededId('venues', OPERA_THEATER)}/events`);
+  await waitForEvents(page);
+});

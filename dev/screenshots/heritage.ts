@@ -1,0 +1,56 @@
+import { ArticleSection } from '@/api/generated/types.gen';
+import { scenario } from './support/scenario';
+import { findSeededId } from './support/seed';
+
+const ARTICLE_QUERIES = {
+  article: 'Сулайман-Тоо',
+  'article-without-image': 'Первое упоминание',
+  'article-region': 'Нарын',
+};
+
+for (const section of Object.values(ArticleSection)) {
+  scenario(section, async ({ page, app, t }) => {
+    await app.open('/heritage');
+    await page.getByRole('tab', { name: t(`articleSections.${section}`) }).tap();
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  });
+}
+
+scenario('loading', async ({ page, app, network }) => {
+  await network.holdRequests('/articles');
+  await app.open('/heritage');
+  await page.getByRole('progressbar').waitFor();
+});
+
+scenario('empty', async ({ page, app, network, t }) => {
+  await network.stubResponses('/articles', { items: [], nextCursor: null });
+  await app.open('/heritage');
+  await page.getByText(t('heritage.emptyTitle')).waitFor();
+});
+
+scenario('offline', async ({ page, app, network, t }) => {
+  await network.disconnect();
+  await app.open('/heritage');
+  await page.getByText(t('loadError.offlineTitle')).waitFor();
+});
+
+for (const [title, query] of Object.entries(ARTICLE_QUERIES)) {
+  scenario(title, async ({ page, app, t }) => {
+    await app.open(`/articles/${await findSeededId('articles', query)}`);
+    await page.getByRole('button', { name: t('common.share') }).waitFor();
+  });
+}
+
+scenario('article-scrolled', async ({ page, app, t }) => {
+  await app.open(`/articles/${await findSeededId('articles', ARTICLE_QUERIES.article)}`);
+  await page
+    .getByRole('button', { name: t('photo.position', { position: 2, total: 2 }) })
+    .evaluate(image => image.scrollIntoView({ block: 'center' }));
+});
+
+scenario('article-region-venues', async ({ page, app, t }) => {
+  await app.open(`/articles/${await findSeededId('articles', ARTICLE_QUERIES['article-region'])}`);
+  await page
+    .getByRole('heading', { name: t('heritage.regionVenues') })
+    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+});

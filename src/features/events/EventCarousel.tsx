@@ -1,0 +1,79 @@
+import { memo, type ReactNode } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import type { EventSummary } from '@/api/generated/types.gen';
+import { Text } from '@/components/ui/Text';
+import type { Day } from '@/i18n/bishkekTime';
+import { useLocalize } from '@/i18n/localize';
+import { sizes } from '@/theme/tokens';
+import { useTranslation } from 'react-i18next';
+import { AdmissionLabel } from './AdmissionLabel';
+import { useEventFormat } from './eventFormat';
+import { EventLink } from './EventLink';
+import { EventPoster } from './EventPoster';
+import { EventTitle } from './EventTitle';
+
+const CARD_WIDTH = 296;
+const CARD_GAP = 10;
+
+interface CardProps {
+  event: EventSummary;
+  today: Day;
+  width: number;
+  isVenueHidden?: boolean;
+}
+
+const Card = memo(function Card({ event, today, width, isVenueHidden }: CardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDates } = useEventFormat();
+  const venueName = useLocalize()(event.venue.name).text;
+  return (
+    <EventLink
+      eventId={event.id}
+      className="grow flex-row items-center gap-3 rounded-group border border-border bg-surface p-2 pr-3"
+      style={{ width }}
+    >
+      <EventPoster event={event} className="min-h-18 w-15 self-stretch rounded-tile" />
+      <View className="flex-1 gap-0.5">
+        <Text variant="overline" color="accentLight">
+          {formatDates(event, today)}
+        </Text>
+        <EventTitle event={event} variant="heading4" numberOfLines={2} />
+        <View className="min-h-6 flex-row items-center gap-2">
+          <Text variant="small" color="onSurfaceMuted" numberOfLines={1} className="flex-1">
+            {isVenueHidden ? t(`eventCategories.${event.category}`) : venueName}
+          </Text>
+          <AdmissionLabel event={event} />
+        </View>
+      </View>
+    </EventLink>
+  );
+});
+
+interface EventCarouselProps extends Pick<CardProps, 'today' | 'isVenueHidden'> {
+  events: EventSummary[];
+  onEndReached?: () => void;
+}
+
+/** A virtualized row of cards. It spans the screen's width and brings its own margins. */
+export function EventCarousel({
+  events,
+  onEndReached,
+  ...cardProps
+}: EventCarouselProps): ReactNode {
+  const contentWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
+  const width = events.length === 1 ? contentWidth : CARD_WIDTH;
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      data={events}
+      keyExtractor={event => event.id}
+      renderItem={({ item }) => <Card event={item} width={width} {...cardProps} />}
+      initialNumToRender={3}
+      windowSize={5}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={3}
+      contentContainerStyle={{ gap: CARD_GAP, paddingHorizontal: sizes.screenMargin }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Event } from '@/api/generated/types.gen';
+import { ContentText } from '@/components/ContentText';
+import { HeroScreen } from '@/components/hero/HeroScreen';
+import { ImageCarousel } from '@/components/hero/ImageCarousel';
+import { RouteButton } from '@/components/links/RouteButton';
+import { ShareButton } from '@/components/links/ShareButton';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Group } from '@/components/ui/Group';
+import { useNow } from '@/components/useNow';
+import { getBishkekDay, getBishkekTime } from '@/i18n/bishkekTime';
+import { useLocalize } from '@/i18n/localize';
+import { joinDetails, useFormat } from '@/i18n/useFormat';
+import { EventPoster } from '../EventPoster';
+import { getLastDay, hasEnded } from '../eventTime';
+import { AddToCalendarButton } from './AddToCalendarButton';
+import { DateRow } from './DateRow';
+import { EventHeading } from './EventHeading';
+import { TicketRow } from './TicketRow';
+import { VenueLinkRow } from './VenueLinkRow';
+
+export const POSTER_HEIGHT = 470;
+
+export function EventDetail({ event }: { event: Event }): ReactNode {
+  const now = useNow();
+  const localize = useLocalize();
+  const { formatDayRange } = useFormat();
+  const title = localize(event.title).text;
+  const imageKey = event.posterKey ?? event.venue.coverKey;
+  const canAttend = event.status !== 'cancelled' && !hasEnded(event, now);
+  const shareText = joinDetails(
+    title,
+    formatDayRange(getBishkekDay(event.startsAt), getLastDay(event)),
+    getBishkekTime(event.startsAt),
+    localize(event.venue.name).text,
+  );
+
+  return (
+    <HeroScreen
+      title={title}
+      heroHeight={POSTER_HEIGHT}
+      hero={
+        imageKey ? (
+          <ImageCarousel imageKeys={[imageKey]} />
+        ) : (
+          <EventPoster event={event} className="flex-1" />
+        )
+      }
+      actions={<ShareButton text={shareText} path={`events/${event.id}`} />}
+      footer={
+        <ActionBar>
+          {canAttend && <AddToCalendarButton event={event} />}
+          <RouteButton destination={event.venue} className="shrink grow" />
+        </ActionBar>
+      }
+    >
+      <View className="gap-4 px-screenMargin">
+        <EventHeading event={event} now={now} />
+        <Group>
+          <DateRow event={event} now={now} />
+          <VenueLinkRow venue={event.venue} />
+          {canAttend && event.ticketUrl ? <TicketRow url={event.ticketUrl} /> : null}
+        </Group>
+        <ContentText value={event.description} variant="article" color="onSurfaceVariant" />
+      </View>
+    </HeroScreen>
+  );
+}

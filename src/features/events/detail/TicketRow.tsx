@@ -1,0 +1,26 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { openLink } from '@/components/links/openLink';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+
+export function TicketRow({ url }: { url: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      role="link"
+      leading={
+        <View className="h-12 w-12 items-center justify-center rounded-tile bg-accentSurface">
+          <Icon icon={Ticket} size="large" color="accentLight" />
+        </View>
+      }
+      title={t('events.tickets')}
+      subtitle={new URL(url).hostname}
+      trailing={<Icon icon={ExternalLink} size="compact" color="onSurfaceMuted" />}
+      onPress={() => openLink(url)}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DateTimeField } from '@/components/dateTime/DateTimeField';
+import { Chip } from '@/components/ui/Chip';
+import type { Day } from '@/i18n/bishkekTime';
+import {
+  changeStartDay,
+  DATE_PRESETS,
+  getLatestEndDay,
+  resolveDayRange,
+  type DateFilter,
+} from './dayRange';
+import { updateFilters } from './filterStore';
+
+export function DateRangeFields({ value, today }: { value: DateFilter; today: Day }): ReactNode {
+  const { t } = useTranslation();
+  const range = resolveDayRange(value, today);
+  return (
+    <View className="gap-1">
+      <View className="flex-row gap-2">
+        <DateTimeField
+          mode="date"
+          label={t('events.filters.from')}
+          value={range.startDay}
+          minimumDay={today}
+          maximumDay={getLatestEndDay(today)}
+          onChange={startDay => updateFilters({ dates: changeStartDay(range, startDay) })}
+          className="flex-1"
+        />
+        <DateTimeField
+          mode="date"
+          label={t('events.filters.to')}
+          value={range.endDay}
+          minimumDay={range.startDay}
+          maximumDay={getLatestEndDay(range.startDay)}
+          onChange={endDay => updateFilters({ dates: { ...range, endDay } })}
+          className="flex-1"
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-x-2">
+        {DATE_PRESETS.map(preset => (
+          <Chip
+            key={preset}
+            label={t(`events.presets.${preset}`)}
+            isSelected={preset === value}
+            onPress={() => updateFilters({ dates: preset })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useRequestLocation } from '@/components/useRequestLocation';
+import { useFormat } from '@/i18n/useFormat';
+import { useCoordinates } from '@/stores/location';
+import { Notice } from '../Notice';
+import { RADIUS_OPTIONS_KM } from './eventFilters';
+import { updateFilters } from './filterStore';
+
+export function RadiusControl({ value }: { value: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const requestLocation = useRequestLocation();
+  const isDisabled = useCoordinates() === null;
+  return (
+    <View>
+      <SegmentedControl
+        label={t('events.filters.distance')}
+        options={[
+          ...RADIUS_OPTIONS_KM.map(radiusKm => ({
+            value: radiusKm,
+            label: formatDistance(radiusKm),
+            isDisabled,
+          })),
+          { value: null, label: t('events.filters.allCountry') },
+        ]}
+        value={value}
+        onChange={radiusKm => updateFilters({ radiusKm })}
+      />
+      {isDisabled && (
+        <Notice
+          icon={LocateOff}
+          iconColor="warning"
+          text={t('events.filters.locationHint')}
+          action={{ label: t('events.filters.allowLocation'), onPress: requestLocation }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ArticleSummary } from '@/api/generated/types.gen';
+import { Text } from '@/components/ui/Text';
+import { ArticleCover } from '../ArticleCover';
+import { ArticleLink } from './ArticleLink';
+import { ArticleTeaser } from './ArticleTeaser';
+import { SectionList } from './SectionList';
+import { useArticles } from './useArticles';
+
+/** The column has a fixed width, so that the axis is straight. Four digits must fit it. */
+const MAX_YEAR_FONT_SCALE = 1.15;
+
+function YearLabel({ year, isAccented }: { year: number; isAccented: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text
+        variant="heading2"
+        color={isAccented ? 'accentLight' : 'onSurface'}
+        maxFontSizeMultiplier={MAX_YEAR_FONT_SCALE}
+      >
+        {Math.abs(year)}
+      </Text>
+      <Text variant="caption" color="onSurfaceMuted" className="text-right">
+        {t(year < 0 ? 'heritage.eraBce' : 'heritage.era')}
+      </Text>
+    </>
+  );
+}
+
+function TimelineEntry({ article }: { article: ArticleSummary }): ReactNode {
+  const isIllustrated = article.coverKey !== null;
+  return (
+    <ArticleLink articleId={article.id} className="flex-row">
+      <View className="w-16.5 items-end">
+        {article.year !== null && <YearLabel year={article.year} isAccented={isIllustrated} />}
+      </View>
+      <View className="w-9 items-center">
+        <View className="absolute inset-y-0 w-px bg-accent/50" />
+        <View
+          className={clsx(
+            'mt-2 h-3 w-3 rotate-45 border border-accentLight',
+            isIllustrated ? 'bg-accentLight' : 'bg-background',
+          )}
+        />
+      </View>
+      <View className="flex-1 pb-5">
+        {isIllustrated ? (
+          <View className="overflow-hidden rounded-group border border-border bg-surface">
+            <ArticleCover article={article} className="h-27" />
+            <ArticleTeaser article={article} className="px-3.5 py-3" />
+          </View>
+        ) : (
+          <ArticleTeaser article={article} className="pt-1" />
+        )}
+      </View>
+    </ArticleLink>
+  );
+}
+
+export function ChronologySection(): ReactNode {
+  const query = useArticles('chronology');
+  return (
+    <SectionList
+      query={query}
+      data={query.data}
+      keyExtractor={article => article.id}
+      getItemType={article => (article.coverKey ? 'card' : 'text')}
+      renderItem={({ item }) => <TimelineEntry article={item} />}
+    />
+  );
+}
