@@ -111,3 +111,18 @@ test('three is evaluated only when a tour opens', async ({ app, page, editor }) 
   await waitForScene(page, 'Entrance');
   expect(await isThreeEvaluated()).toBe(true);
 });
+
+test('a GPU that cannot hold the full image keeps the preview', async ({ app, page, editor }) => {
+  await page.addInitScript(() => {
+    const { getParameter } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.getParameter = function (name) {
+      return name === this.MAX_TEXTURE_SIZE ? 1024 : getParameter.call(this, name);
+    };
+  });
+  const readCounts = await installRenderingProbe(page);
+
+  await app.open(await createTourPath(editor));
+
+  await waitForScene(page, 'Entrance');
+  expect(await readCounts()).toMatchObject({ textureCount: 1, maxFullTextureCount: 0 });
+});

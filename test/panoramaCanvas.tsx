@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import type { PanoramaCanvasProps } from '@/components/panorama/renderer/PanoramaCanvas';
 
-export const isCorruptImage = jest.fn((_uri: string) => false);
+export const isCorruptImage = jest.fn<boolean, [uri: string]>();
 
 export default function PanoramaCanvas(props: PanoramaCanvasProps) {
   const showImage = useEffectEvent(() => {

@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { PanoramaCamera } from './camera';
 import { isInViewport, projectDirection } from './projection';
-import { useCameraValue } from './usePanoramaCamera';
+import { useCameraValue } from './useCameraValue';
 import type { Direction, PanoramaView, Viewport } from './view';
 
 const WIDTH = 168;

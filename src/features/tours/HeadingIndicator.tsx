@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { StyleSheet, View } from 'react-native';
 import type { PanoramaCamera } from '@/components/panorama/camera';
-import { useCameraValue } from '@/components/panorama/usePanoramaCamera';
+import { useCameraValue } from '@/components/panorama/useCameraValue';
 import type { PanoramaView } from '@/components/panorama/view';
 import { toRadians } from '@/geo/angles';
 import { colors } from '@/theme/tokens';
