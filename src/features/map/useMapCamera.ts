@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useLocate } from '@/components/useLocate';
 import type { Camera, Size } from '@/geo/camera';
 import { BISHKEK } from '@/geo/kyrgyzstan';
 import { framePositions, STREET_ZOOM } from './framing';
-import { useLocate } from './useLocate';
 import type { VenueResults } from './useVenueResults';
 
 const INITIAL_CAMERA: Camera = { center: BISHKEK, zoom: STREET_ZOOM };

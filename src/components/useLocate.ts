@@ -1,11 +1,11 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/components/ui/toast';
-import { useRequestLocation } from '@/components/useRequestLocation';
 import type { Coordinates } from '@/geo/coordinates';
 import { isNearKyrgyzstan } from '@/geo/kyrgyzstan';
 import { useCoordinates } from '@/stores/location';
+import { showToast } from './ui/toast';
+import { useRequestLocation } from './useRequestLocation';
 
 /** A later fix would move the map while the user is already reading it. */
 const STARTUP_FIX_TIMEOUT_MS = 5000;
@@ -18,11 +18,16 @@ interface Locate {
 }
 
 /** Calls `onLocated` with the user's position at startup and on request, if it is in the country. */
-export function useLocate(onLocated: (coordinates: Coordinates) => void): Locate {
+export function useLocate(
+  onLocated: (coordinates: Coordinates) => void,
+  isLocatingAtStartup = true,
+): Locate {
   const { t } = useTranslation();
   const coordinates = useCoordinates();
   const requestLocation = useRequestLocation();
-  const waitReasonRef = useRef<'startup' | 'request' | null>('startup');
+  const waitReasonRef = useRef<'startup' | 'request' | null>(
+    isLocatingAtStartup ? 'startup' : null,
+  );
 
   function reportFix(fix: Coordinates): void {
     const reason = waitReasonRef.current;
