@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { ArticleForm } from '@/features/editor/article/ArticleForm';
+import { RecordLoader } from '@/features/editor/form/RecordLoader';
+import { articleApi } from '@/features/editor/records/recordApi';
+import type { ScreenProps } from '@/navigation/types';
 
-export function ArticleFormScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+export function ArticleFormScreen({ route }: ScreenProps<'ArticleForm'>): ReactNode {
+  return (
+    <RecordLoader id={route.params?.id} fetchRecord={articleApi.fetchRecord}>
+      {article => <ArticleForm article={article} />}
+    </RecordLoader>
+  );
 }

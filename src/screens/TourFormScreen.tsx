@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { RecordLoader } from '@/features/editor/form/RecordLoader';
+import { tourApi } from '@/features/editor/records/recordApi';
+import { TourForm } from '@/features/editor/tour/TourForm';
+import type { ScreenProps } from '@/navigation/types';
 
-export function TourFormScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+export function TourFormScreen({ route }: ScreenProps<'TourForm'>): ReactNode {
+  return (
+    <RecordLoader id={route.params?.id} fetchRecord={tourApi.fetchRecord}>
+      {tour => <TourForm tour={tour} />}
+    </RecordLoader>
+  );
 }

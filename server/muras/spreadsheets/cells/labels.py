@@ -96,7 +96,7 @@ EVENT_CATEGORIES = Vocabulary(
 _STATUS_LABELS = {
     "draft": ("Черновик", "Долбоор"),
     "published": ("Опубликовано", "Опубликован", "Жарыяланган", "Жарыяланды"),
-    "unpublished": ("Снято с публикации", "Жарыядан алынган"),
+    "unpublished": ("Снято с публикации", "Снято", "Жарыядан алынган", "Алынган"),
 }
 VENUE_STATUSES = Vocabulary(_STATUS_LABELS)
 EVENT_STATUSES = Vocabulary(

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { DateTimeField } from '@/components/dateTime/DateTimeField';
+import { createBishkekInstant, getBishkekDay, getBishkekTime } from '@/i18n/bishkekTime';
+
+interface InstantFieldProps {
+  dayLabel: string;
+  timeLabel: string;
+  /** An ISO 8601 instant, shown and edited in Bishkek time. */
+  value: string;
+  onChange: (instant: string) => void;
+}
+
+export function InstantField({
+  dayLabel,
+  timeLabel,
+  value,
+  onChange,
+}: InstantFieldProps): ReactNode {
+  const day = getBishkekDay(value);
+  const time = getBishkekTime(value);
+  return (
+    <View className="grow flex-row gap-2">
+      <DateTimeField
+        mode="date"
+        label={dayLabel}
+        value={day}
+        onChange={newDay => onChange(createBishkekInstant(newDay, time))}
+        className="flex-1"
+      />
+      <DateTimeField
+        mode="time"
+        label={timeLabel}
+        value={time}
+        onChange={newTime => onChange(createBishkekInstant(day, newTime))}
+        className="w-2/5"
+      />
+    </View>
+  );
+}

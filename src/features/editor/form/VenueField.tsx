@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { EditorListItem, LocalizedText } from '@/api/generated/types.gen';
+import { Text } from '@/components/ui/Text';
+import { useLocalize } from '@/i18n/localize';
+import { SelectField } from './SelectField';
+import { VenuePicker } from './VenuePicker';
+
+interface VenueFieldProps {
+  value: string | null;
+  onChange: (venueId: string | null) => void;
+  /** The name of the venue that the loaded record points to. */
+  savedName: LocalizedText | null | undefined;
+  error?: string;
+  isOptional?: boolean;
+}
+
+export function VenueField({
+  value,
+  onChange,
+  savedName,
+  error,
+  isOptional,
+}: VenueFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const localize = useLocalize();
+  const [isOpen, setIsOpen] = useState(false);
+  const [pickedVenue, setPickedVenue] = useState<EditorListItem | null>(null);
+  const shownVenue = pickedVenue?.id === value ? pickedVenue : null;
+  const name = shownVenue?.title ?? savedName;
+
+  function pickVenue(venue: EditorListItem): void {
+    setIsOpen(false);
+    setPickedVenue(venue);
+    onChange(venue.id);
+  }
+
+  return (
+    <View className="gap-1.5">
+      <SelectField
+        label={t('editor.fields.venue')}
+        text={value && name ? localize(name).text : null}
+        onPress={() => setIsOpen(true)}
+        onClear={isOptional ? () => onChange(null) : undefined}
+        error={error}
+      />
+      {shownVenue && shownVenue.status !== 'published' && (
+        <Text variant="small" color="warning">
+          {t('editor.form.venueHidden')}
+        </Text>
+      )}
+      {isOpen && <VenuePicker onPick={pickVenue} onClose={() => setIsOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getApiError } from '@/api/errors';
+import type { EventStatus } from '@/api/generated/types.gen';
+import { showErrorToast } from '@/components/errorMessages';
+import { showToast } from '@/components/ui/toast';
+import type { EditorRecord } from '../records/recordApi';
+import { useSaveReporter } from '../records/useSaveReporter';
+import { confirmMerge } from './confirmMerge';
+import type { FormDefinition, RecordValues } from './formDefinition';
+import { mergeValues } from './mergeValues';
+
+interface RecordSaveOptions<Saved, Values extends RecordValues, Input> {
+  definition: FormDefinition<Saved, Values, Input>;
+  form: UseFormReturn<Values, unknown, Input>;
+  initialRecord: Saved | null;
+  onError: (error: unknown) => void;
+}
+
+interface RecordSave<Saved, Input> {
+  /** The version that the form's values are based on. Null until a new record is saved. */
+  record: Saved | null;
+  saveInput: (input: Input) => void;
+  savingStatus: EventStatus | null;
+}
+
+export function useRecordSave<
+  Saved extends EditorRecord,
+  Values extends RecordValues,
+  Input extends { status: EventStatus },
+>({
+  definition: { kind, api, createValues },
+  form,
+  initialRecord,
+  onError,
+}: RecordSaveOptions<Saved, Values, Input>): RecordSave<Saved, Input> {
+  const { t } = useTranslation();
+  const [record, setRecord] = useState(initialRecord);
+  const reportSave = useSaveReporter(kind);
+
+  /** Bases the form on `newRecord` and keeps whatever was typed since `baseValues`. */
+  function rebaseForm(newRecord: Saved, baseValues: Values): void {
+    const newValues = createValues(newRecord);
+    const mergedValues = mergeValues(baseValues, form.getValues(), newValues);
+    setRecord(newRecord);
+    form.reset(newValues);
+    form.reset({ ...mergedValues, status: newValues.status }, { keepDefaultValues: true });
+  }
+
+  async function offerMerge(staleRecord: Saved): Promise<void> {
+    const latestRecord = await api.fetchRecord(staleRecord.id);
+    if (!(await confirmMerge(latestRecord))) return;
+    rebaseForm(latestRecord, createValues(staleRecord));
+    showToast(t('editor.conflict.merged'), { icon: GitMerge });
+  }
+
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: async (input: Input) => {
+      const submittedValues = structuredClone(form.getValues());
+      const savedRecord = await (record
+        ? api.updateRecord(record.id, { ...input, version: record.version })
+        : api.createRecord(input));
+      if (!savedRecord) return;
+      rebaseForm(savedRecord, submittedValues);
+      reportSave(savedRecord.status, record?.status ?? 'draft');
+    },
+    onError: async error => {
+      if (record && getApiError(error).code === 'stale_version')
+        await offerMerge(record).catch(showErrorToast);
+      else onError(error);
+    },
+  });
+
+  return { record, saveInput: mutate, savingStatus: isPending ? variables.status : null };
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import type { EditorTour } from '@/api/generated/types.gen';
+import { FormControl } from '../form/FormControl';
+import { FormLayout } from '../form/FormLayout';
+import { useRecordForm } from '../form/useRecordForm';
+import { VenueField } from '../form/VenueField';
+import { ScenesField } from './ScenesField';
+import { tourDefinition } from './tourDefinition';
+
+export function TourForm({ tour }: { tour: EditorTour | null }): ReactNode {
+  const [selectedSceneId, setSelectedSceneId] = useState<string | null>(null);
+  const recordForm = useRecordForm(tourDefinition, tour, { onFieldErrors: selectRefusedScene });
+  const {
+    form: { control, getValues },
+    record,
+  } = recordForm;
+
+  function selectRefusedScene(paths: string[]): void {
+    const scene = getValues('scenes').find((_scene, index) =>
+      paths.some(path => path.startsWith(`scenes.${index}.`)),
+    );
+    if (scene) setSelectedSceneId(scene.id);
+  }
+
+  return (
+    <FormLayout recordForm={recordForm} hasPinnedTabs={false}>
+      <FormControl control={control} name="venueId">
+        {field => <VenueField {...field} savedName={record?.venueName} />}
+      </FormControl>
+      <FormControl control={control} name="scenes">
+        {field => (
+          <ScenesField
+            {...field}
+            recordForm={recordForm}
+            selectedId={selectedSceneId}
+            onSelect={setSelectedSceneId}
+          />
+        )}
+      </FormControl>
+    </FormLayout>
+  );
+}
