@@ -22,7 +22,7 @@ export type RootStackParamList = {
   Event: { eventId: string };
   Article: { articleId: string };
   Tour: { tourId: string; venueId?: string };
-  ReviewEditor: { venueId: string };
+  ReviewEditor: { venueId: string; hasPendingPicker?: boolean };
   SignIn: { mode?: SignInMode } | undefined;
   EmailCode: { email: string; isPasswordReset: boolean };
   DisplayName: undefined;

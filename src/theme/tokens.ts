@@ -101,6 +101,7 @@ export const iconSizes = {
   regular: 20,
   large: 24,
   huge: 32,
+  rating: 38,
 } as const;
 
 export const motion = {

@@ -1,0 +1,62 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { listBlockedUsersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { cursorPaging, flattenPages } from '@/api/paging';
+import { getErrorMessage } from '@/components/errorMessages';
+import { Group } from '@/components/ui/Group';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { useIsOffline } from '@/offline/connectivity';
+import { useSessionStore } from '@/stores/session';
+import { AuthorAvatar } from './list/AuthorAvatar';
+import { ShowMoreButton } from './ShowMoreButton';
+import { useSetBlocked } from './useSetBlocked';
+
+/** Lists the authors whom the user has blocked. Renders nothing when there are none. */
+export function BlockedAuthorsSection(): ReactNode {
+  const { t } = useTranslation();
+  const isSignedIn = useSessionStore(state => state.session !== null);
+  const isOffline = useIsOffline();
+  const setBlocked = useSetBlocked();
+  const query = useInfiniteQuery({
+    ...listBlockedUsersInfiniteOptions(),
+    ...cursorPaging,
+    select: flattenPages,
+    enabled: isSignedIn,
+  });
+  const authors = query.data ?? [];
+  const hasFailed = query.isLoadingError && !isOffline;
+
+  if (!isSignedIn || (authors.length === 0 && !hasFailed)) return null;
+  return (
+    <View className="gap-2">
+      <SectionLabel title={t('reviews.block.section')} />
+      <Group>
+        {hasFailed && (
+          <ListRow
+            title={t('loadError.title')}
+            subtitle={getErrorMessage(query.error)}
+            trailing={<TextButton label={t('common.retry')} onPress={query.refetch} />}
+          />
+        )}
+        {authors.map(({ userId, displayName: name }) => (
+          <ListRow
+            key={userId}
+            title={name}
+            leading={<AuthorAvatar userId={userId} name={name} />}
+            trailing={
+              <TextButton
+                label={t('reviews.block.unblock')}
+                onPress={() => setBlocked({ userId, name, isBlocked: false })}
+              />
+            }
+          />
+        ))}
+      </Group>
+      <ShowMoreButton query={query} />
+    </View>
+  );
+}
