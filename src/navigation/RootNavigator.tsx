@@ -64,6 +64,10 @@ export function RootNavigator(): ReactNode {
             getComponent={() => require('@/screens/ModerationScreen').ModerationScreen}
           />
           <Stack.Screen
+            name="SuspendedAuthors"
+            getComponent={() => require('@/screens/SuspendedAuthorsScreen').SuspendedAuthorsScreen}
+          />
+          <Stack.Screen
             name="Spreadsheets"
             getComponent={() => require('@/screens/SpreadsheetsScreen').SpreadsheetsScreen}
           />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useResumeInterruptedReview } from '@/features/reviews/useResumeInterruptedReview';
 import { EventsScreen } from '@/screens/EventsScreen';
 import { FavoritesScreen } from '@/screens/FavoritesScreen';
 import { HeritageScreen } from '@/screens/HeritageScreen';
@@ -11,6 +12,7 @@ import type { TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useResumeInterruptedReview();
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Map" component={MapScreen} />

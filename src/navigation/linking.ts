@@ -29,6 +29,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       About: 'about',
       Editor: 'editor',
       Moderation: 'editor/moderation',
+      SuspendedAuthors: 'editor/suspended-authors',
       Spreadsheets: 'editor/spreadsheets/:kind',
       VenueForm: 'editor/venue/:id?',
       EventForm: 'editor/event/:id?',

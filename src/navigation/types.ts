@@ -31,6 +31,7 @@ export type RootStackParamList = {
   About: undefined;
   Editor: undefined;
   Moderation: undefined;
+  SuspendedAuthors: undefined;
   Spreadsheets: { kind: 'venues' | 'events' };
   VenueForm: FormParams;
   EventForm: FormParams & { duplicateOfId?: string };

@@ -5,6 +5,7 @@ import { SignInPanel } from '@/features/auth/SignInPanel';
 import { PublisherFooter } from '@/features/profile/PublisherFooter';
 import { SettingsButton } from '@/features/profile/SettingsButton';
 import { UserProfile } from '@/features/profile/UserProfile';
+import { OwnReviews } from '@/features/reviews/OwnReviews';
 import { useSessionStore } from '@/stores/session';
 
 export function ProfileScreen(): ReactNode {
@@ -21,5 +22,9 @@ export function ProfileScreen(): ReactNode {
       />
     );
   }
-  return <UserProfile key={user.id} user={user} />;
+  return (
+    <UserProfile key={user.id} user={user}>
+      <OwnReviews />
+    </UserProfile>
+  );
 }

@@ -6,6 +6,7 @@ import { useAccountLanguageSync } from '@/features/auth/account/useAccountLangua
 import { OfflineDataSection } from '@/features/downloads/OfflineDataSection';
 import { LanguageSection } from '@/features/profile/LanguageSection';
 import { PublisherFooter } from '@/features/profile/PublisherFooter';
+import { BlockedAuthorsSection } from '@/features/reviews/BlockedAuthorsSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
     <ScrollScreen title={t('profile.settings.title')} className="gap-6">
       <LanguageSection />
       <OfflineDataSection />
+      <BlockedAuthorsSection />
       <AccountSection />
       <PublisherFooter />
     </ScrollScreen>

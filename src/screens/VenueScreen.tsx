@@ -8,6 +8,8 @@ import { Group } from '@/components/ui/Group';
 import { SaveForOfflineRow } from '@/features/downloads/SaveForOfflineRow';
 import { VenueEvents } from '@/features/events/venue/VenueEvents';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
+import { VenueReviews } from '@/features/reviews/VenueReviews';
+import { WriteReviewButton } from '@/features/reviews/WriteReviewButton';
 import { ShareVenueButton } from '@/features/venues/ShareVenueButton';
 import { useVenue } from '@/features/venues/useVenue';
 import { VenueActions } from '@/features/venues/VenueActions';
@@ -50,7 +52,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
           venue={summary}
           tourId={venue?.tourId ?? null}
           isLoading={query.isPending}
-          reviewButton={null}
+          reviewButton={<WriteReviewButton venueId={venueId} />}
         />
         <VenueDetails summary={summary} query={query} />
         {venue && (
@@ -60,6 +62,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
         )}
       </View>
       {venue && <VenueEvents key={venueId} venueId={venueId} />}
+      {venue && <VenueReviews venue={venue} />}
     </HeroScreen>
   );
 }

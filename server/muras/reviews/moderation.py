@@ -5,7 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
 from muras.accounts.models import User
-from muras.newest_first_paging import fetch_page
+from muras.newest_first_paging import fetch_page, order_newest_first
+from muras.paging import PageQuery
 from muras.reviews import schemas
 from muras.reviews.models import (
     DeletedHiddenReview,
@@ -46,6 +47,11 @@ SELECT_QUEUE_COUNTS = select(
         for queue, condition in QUEUE_CONDITIONS.items()
     )
 )
+SELECT_SUSPENDED_USERS = order_newest_first(
+    select(User.id, User.display_name, User.created_at).where(User.is_suspended),
+    User.created_at,
+    User.id,
+)
 
 
 async def list_queue(
@@ -58,6 +64,12 @@ async def list_queue(
 async def count_queues(session: AsyncSession) -> schemas.ModerationCounts:
     result = await session.execute(SELECT_QUEUE_COUNTS)
     return schemas.ModerationCounts.model_validate(result.one())
+
+
+async def list_suspended_users(
+    session: AsyncSession, query: PageQuery
+) -> schemas.SuspendedUserPage:
+    return await fetch_page(session, schemas.SuspendedUserPage, SELECT_SUSPENDED_USERS, query)
 
 
 async def hide_review(session: AsyncSession, review_id: UUID) -> schemas.Review:

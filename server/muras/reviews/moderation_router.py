@@ -5,9 +5,16 @@ from fastapi import APIRouter, Depends, Query
 from muras.accounts.dependencies import get_current_editor
 from muras.accounts.users import set_suspension
 from muras.database import DatabaseSession
+from muras.paging import PageQuery
 from muras.parameters import PathId
 from muras.reviews import moderation
-from muras.reviews.schemas import ModerationCounts, ModerationQuery, ModerationReviewPage, Review
+from muras.reviews.schemas import (
+    ModerationCounts,
+    ModerationQuery,
+    ModerationReviewPage,
+    Review,
+    SuspendedUserPage,
+)
 
 router = APIRouter(
     prefix="/editor", tags=["moderation"], dependencies=[Depends(get_current_editor)]
@@ -35,6 +42,13 @@ async def hide_review(review_id: PathId, session: DatabaseSession) -> Review:
 async def restore_review(review_id: PathId, session: DatabaseSession) -> Review:
     """Make the review visible and resolve its reports."""
     return await moderation.restore_review(session, review_id)
+
+
+@router.get("/users/suspended")
+async def list_suspended_users(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession
+) -> SuspendedUserPage:
+    return await moderation.list_suspended_users(session, query)
 
 
 @router.put("/users/{id}/suspension", status_code=204)

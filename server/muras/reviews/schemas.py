@@ -74,6 +74,15 @@ class BlockedUserPage(Page[BlockedUser]):
     pass
 
 
+class SuspendedUser(Schema):
+    id: UUID
+    display_name: str
+
+
+class SuspendedUserPage(Page[SuspendedUser]):
+    pass
+
+
 class ModerationQueue(StrEnum):
     REPORTED = "reported"
     FEW_REPORTS = "few_reports"

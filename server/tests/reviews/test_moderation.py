@@ -127,6 +127,16 @@ def test_queue_marks_a_suspended_author(client, db, venue, editor_headers, list_
     assert list_queue()[0]["isAuthorSuspended"] is True
 
 
+def test_suspended_user_without_a_review_is_listed(client, visitor, editor_headers):
+    client.put(f"/editor/users/{visitor.id}/suspension", headers=editor_headers)
+
+    response = client.get("/editor/users/suspended", headers=editor_headers)
+
+    assert response.json()["items"] == [
+        {"id": str(visitor.id), "displayName": visitor.display_name}
+    ]
+
+
 def test_unsuspended_author_can_write_again(
     client, venue, visitor, visitor_headers, editor_headers
 ):

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { listBlockedUsersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPaging, flattenPages } from '@/api/paging';
 import { getErrorMessage } from '@/components/errorMessages';
+import { AuthorAvatar } from '@/components/reviews/AuthorAvatar';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useIsOffline } from '@/offline/connectivity';
 import { useSessionStore } from '@/stores/session';
-import { AuthorAvatar } from './list/AuthorAvatar';
 import { ShowMoreButton } from './ShowMoreButton';
 import { useSetBlocked } from './useSetBlocked';
 

@@ -10,9 +10,11 @@ import { cursorPaging, flattenPages } from '@/api/paging';
 import { useSessionStore } from '@/stores/session';
 
 export function useVenueReviews(venueId: string): UseInfiniteQueryResult<Review[], unknown> {
+  const request = { path: { id: venueId } };
   return useInfiniteQuery({
-    ...listVenueReviewsInfiniteOptions({ path: { id: venueId } }),
+    ...listVenueReviewsInfiniteOptions(request),
     ...cursorPaging,
+    initialPageParam: request,
     select: flattenPages,
   });
 }

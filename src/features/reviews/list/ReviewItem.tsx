@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Review } from '@/api/generated/types.gen';
+import { AuthorAvatar } from '@/components/reviews/AuthorAvatar';
 import { ReviewPhotos } from '@/components/reviews/ReviewPhotos';
 import { ReviewRatingLine } from '@/components/reviews/ReviewRatingLine';
 import { ReviewText } from '@/components/reviews/ReviewText';
@@ -10,7 +11,6 @@ import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useSessionStore } from '@/stores/session';
-import { AuthorAvatar } from './AuthorAvatar';
 import { useReviewMenu } from './useReviewMenu';
 
 interface ReviewItemProps {

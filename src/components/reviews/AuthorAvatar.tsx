@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { Text } from '../ui/Text';
 import { getTint, type ColorName } from '@/theme/tokens';
 
 const AVATAR_COLORS: ColorName[] = ['rose', 'teal', 'orange', 'violet', 'green', 'blue'];

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getModerationCountsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import type { ModerationCounts } from '@/api/generated/types.gen';
+import { ModerationQueue } from '@/api/generated/types.gen';
+import { SectionTabs } from '@/components/ui/SectionTabs';
+import { joinDetails } from '@/i18n/useFormat';
+
+const COUNT_FIELDS: Record<ModerationQueue, keyof ModerationCounts> = {
+  reported: 'reported',
+  few_reports: 'fewReports',
+  hidden: 'hidden',
+};
+
+interface QueueTabsProps {
+  queue: ModerationQueue;
+  onChange: (queue: ModerationQueue) => void;
+}
+
+export function QueueTabs({ queue, onChange }: QueueTabsProps): ReactNode {
+  const { t } = useTranslation();
+  const { data: counts } = useQuery({ ...getModerationCountsOptions(), staleTime: 0 });
+  const options = Object.values(ModerationQueue).map(value => {
+    const count = counts?.[COUNT_FIELDS[value]] ?? 0;
+    return {
+      value,
+      label: joinDetails(t(`moderation.queues.${value}`), count > 0 && String(count)),
+    };
+  });
+  return <SectionTabs options={options} value={queue} onChange={onChange} />;
+}

@@ -1,0 +1,59 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listSuspendedUsersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { cursorPaging, flattenPages } from '@/api/paging';
+import { PagedList } from '@/components/PagedList';
+import { AuthorAvatar } from '@/components/reviews/AuthorAvatar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Group } from '@/components/ui/Group';
+import { useBottomInset } from '@/components/ui/insets';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { sizes } from '@/theme/tokens';
+import { useSetSuspended } from './useSetSuspended';
+
+/** Reaches the suspended authors who have no review in a queue. */
+export function SuspendedAuthorList(): ReactNode {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const setSuspended = useSetSuspended();
+  const query = useInfiniteQuery({
+    ...listSuspendedUsersInfiniteOptions(),
+    ...cursorPaging,
+    select: flattenPages,
+  });
+
+  return (
+    <PagedList
+      query={query}
+      data={query.data}
+      keyExtractor={author => author.id}
+      renderItem={({ item: { id, displayName: name } }) => (
+        <Group className="mb-2">
+          <ListRow
+            title={name}
+            leading={<AuthorAvatar userId={id} name={name} />}
+            trailing={
+              <TextButton
+                label={t('moderation.suspension.lift')}
+                onPress={() => setSuspended({ id, name, isSuspended: false })}
+                className="max-w-32"
+              />
+            }
+          />
+        </Group>
+      )}
+      emptyState={
+        <EmptyState
+          icon={UserRoundCheck}
+          title={t('moderation.suspension.emptyTitle')}
+          message={t('moderation.suspension.emptyMessage')}
+          className="mt-10"
+        />
+      }
+      contentContainerStyle={{ padding: sizes.screenMargin, paddingBottom: bottomInset }}
+    />
+  );
+}
