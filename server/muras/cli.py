@@ -8,6 +8,7 @@ import uvicorn
 
 from muras.accounts.commands import create_editor, set_account_role
 from muras.app import create_api
+from muras.backups.commands import run_backup, run_restore
 from muras.errors import ApplicationError, StartupError
 from muras.migration import SERVER_DIRECTORY, apply_migrations, check_database
 from muras.settings import DatabaseSettings, Settings, load_settings
@@ -25,6 +26,10 @@ cli = typer.Typer(
 cli.command("worker")(run_worker)
 cli.command("create-editor")(create_editor)
 cli.command("set-role")(set_account_role)
+cli.command("import")(import_spreadsheet)
+cli.command("export")(export_spreadsheet)
+cli.command("backup")(run_backup)
+cli.command("restore")(run_restore)
 
 
 @cli.command("migrate")
@@ -66,10 +71,6 @@ def write_openapi(output: Path = OPENAPI_PATH) -> None:
     """Write the OpenAPI file from which the app's client is generated."""
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
     output.write_text(f"{document}\n", encoding="utf-8")
-
-
-cli.command("import")(import_spreadsheet)
-cli.command("export")(export_spreadsheet)
 
 
 def run_cli() -> None:

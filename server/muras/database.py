@@ -15,11 +15,10 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from muras.driver import connect_to_database
 from muras.settings import DatabaseSettings
 
-CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
-STATEMENT_TIMEOUT_MS = 10_000
 
 
 @dataclass(frozen=True)
@@ -37,16 +36,12 @@ def create_driver_url(database_url: str) -> URL:
 
 def create_pooled_engine(settings: DatabaseSettings, options: dict[str, Any]) -> AsyncEngine:
     return create_async_engine(
-        create_driver_url(settings.database_url),
+        "postgresql+psycopg://",
+        async_creator=lambda: connect_to_database(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "tcp_user_timeout": STATEMENT_TIMEOUT_MS,
-            "options": f"-c statement_timeout={STATEMENT_TIMEOUT_MS} -c timezone=UTC -c jit=off",
-        },
         **options,
     )
 

@@ -11,7 +11,8 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import Connection, NullPool, create_engine
 from sqlalchemy.exc import OperationalError
 
-from muras.database import CONNECT_TIMEOUT_SECONDS, create_driver_url
+from muras.database import create_driver_url
+from muras.driver import CONNECT_TIMEOUT_SECONDS
 from muras.errors import StartupError
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -41,11 +42,15 @@ def apply_migrations(database_url: str) -> None:
     command.upgrade(config, "head")
 
 
+def get_revision(connection: Connection) -> str | None:
+    return MigrationContext.configure(connection).get_current_revision()
+
+
 def check_database(database_url: str) -> None:
     """Raise `StartupError` unless the database is reachable and at the latest revision."""
     expected = ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH)).get_current_head()
     with open_connection(database_url) as connection:
-        actual = MigrationContext.configure(connection).get_current_revision()
+        actual = get_revision(connection)
     if actual != expected:
         raise StartupError(
             f"The database is at revision {actual}, not {expected}: run `python -m muras migrate`"

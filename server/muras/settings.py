@@ -17,10 +17,15 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: int = Field(default=8, ge=1)
 
 
-class Settings(DatabaseSettings):
+class StorageSettings(DatabaseSettings):
+    """The settings of commands that need only PostgreSQL and the image files."""
+
+    media_directory: Path
+
+
+class Settings(StorageSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     jwt_secret: SecretStr = Field(min_length=32)
-    media_directory: Path
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -1,41 +1,19 @@
 import os
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import NullPool, create_engine, event, make_url, text
+from sqlalchemy import create_engine, event
 from sqlalchemy.orm import Session
 
 from muras.app import create_app
 from muras.database import create_driver_url
 from muras.migration import apply_migrations
-from muras.orm import Base
 from muras.settings import Settings
+from tests.databases import REDIS_URL, create_temporary_database, delete_all_rows
 from tests.factories.accounts import create_headers, create_user
 from tests.smtp_server import run_smtp_server
-
-ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
-REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/15")
-
-
-@contextmanager
-def create_temporary_database():
-    name = f"muras_test_{uuid4().hex}"
-    admin_engine = create_engine(
-        create_driver_url(ADMIN_DATABASE_URL), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with admin_engine.connect() as connection:
-        # The C locale knows no Cyrillic case, so a query that relies on the locale fails here.
-        connection.execute(
-            text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'")
-        )
-    try:
-        yield make_url(ADMIN_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
-    finally:
-        with admin_engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
 
 
 @pytest.fixture
@@ -92,10 +70,7 @@ def db(engine):
     """A synchronous session for factories and assertions. The tables are emptied afterwards."""
     with Session(engine, expire_on_commit=False) as session:
         yield session
-    with engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            if table.name != "catalog_revision":
-                connection.execute(table.delete())
+    delete_all_rows(engine)
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from pathlib import Path
 
-from sqlalchemy import delete
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.media.models import Media, PendingFileDeletion
@@ -10,6 +10,8 @@ from muras.media.storage import delete_files
 from muras.orm import get_current_time
 
 UNREFERENCED_UPLOAD_LIFETIME = timedelta(hours=24)
+# The PostgreSQL advisory lock that a backup holds while it copies files.
+FILE_DELETION_LOCK_ID = 0x6D75726173
 
 
 async def delete_abandoned_uploads(session: AsyncSession) -> None:
@@ -20,7 +22,15 @@ async def delete_abandoned_uploads(session: AsyncSession) -> None:
 
 async def delete_pending_files(session: AsyncSession, media_directory: Path) -> None:
     """Commit only once the files are gone, so that a failure leaves the work pending."""
-    keys = await session.scalars(delete(PendingFileDeletion).returning(PendingFileDeletion.key))
+    if not await session.scalar(select(func.pg_try_advisory_xact_lock(FILE_DELETION_LOCK_ID))):
+        return
+    # A locked row belongs to an upload that is still writing its files.
+    unlocked_ids = select(PendingFileDeletion.id).with_for_update(skip_locked=True)
+    keys = await session.scalars(
+        delete(PendingFileDeletion)
+        .where(PendingFileDeletion.id.in_(unlocked_ids))
+        .returning(PendingFileDeletion.key)
+    )
     for key in keys:
         # A key can be in use again if its image was stored under a fixed key.
         if await session.get(Media, key) is None:

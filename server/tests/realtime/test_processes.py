@@ -1,11 +1,10 @@
 import json
 
-import httpx2
 import pytest
 from websockets.sync.client import connect
 
 from tests.factories.venues import build_venue_body
-from tests.processes import find_free_port, run_api, run_command, run_redis
+from tests.processes import create_http_client, find_free_port, run_api, run_command, run_redis
 from tests.spreadsheets.files import VENUE_HEADER, build_csv
 
 
@@ -33,8 +32,7 @@ def receive_message(api_ports):
 @pytest.fixture
 def editor_client(api_ports, editor_headers):
     """Call the second API process."""
-    base_url = f"http://127.0.0.1:{api_ports[1]}"
-    with httpx2.Client(base_url=base_url, headers=editor_headers, trust_env=False) as client:
+    with create_http_client(api_ports[1], editor_headers) as client:
         yield client
 
 

@@ -1,10 +1,5 @@
 """The real worker and scheduler, on a Redis of their own."""
 
-import subprocess
-import sys
-import time
-from contextlib import contextmanager
-
 import pytest
 from redis import Redis
 from sqlalchemy import select
@@ -15,35 +10,16 @@ from tests.factories.media import upload_image
 from tests.factories.reviews import create_review
 from tests.factories.rows import insert_row
 from tests.factories.venues import create_venue
-from tests.processes import SERVER_DIRECTORY, find_free_port, run_redis
+from tests.processes import find_free_port, run_redis, run_worker, wait_until
 from tests.reviews.requests import get_rating, post_review
-
-TIMEOUT_SECONDS = 90
-
-
-def wait_until(is_satisfied):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not is_satisfied():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"The condition did not hold within {TIMEOUT_SECONDS} s")
-        time.sleep(0.05)
 
 
 def wait_for_file_deletions(db):
     wait_until(lambda: db.scalar(select(PendingFileDeletion.id)) is None)
 
 
-@contextmanager
-def run_worker(environment, broker_port):
-    with subprocess.Popen(
-        [sys.executable, "-m", "muras", "worker"],
-        cwd=SERVER_DIRECTORY,
-        env={**environment, "REDIS_URL": f"redis://127.0.0.1:{broker_port}"},
-    ) as process:
-        try:
-            yield process
-        finally:
-            process.kill()
+def run_worker_on_broker(environment, broker_port):
+    return run_worker({**environment, "REDIS_URL": f"redis://127.0.0.1:{broker_port}"})
 
 
 @pytest.fixture
@@ -78,7 +54,7 @@ def test_deletion_enqueues_a_task(client, visitor_headers, broker_port):
 def test_worker_recomputes_the_rating_and_deletes_the_files(
     client, db, settings, environment, broker_port, venue, photo_key, visitor_headers
 ):
-    with run_redis(broker_port), run_worker(environment, broker_port):
+    with run_redis(broker_port), run_worker_on_broker(environment, broker_port):
         client.delete("/me", headers=visitor_headers)
         wait_for_file_deletions(db)
         wait_until(lambda: get_rating(client, venue) != (3, 2))
@@ -99,7 +75,7 @@ def test_scheduler_finishes_a_deletion_made_during_a_redis_outage(
 ):
     # The worker removes this row when it starts, which shows that its first run is over.
     insert_row(db, PendingFileDeletion, {"key": "0" * 32}, {})
-    with run_worker(environment, broker_port):
+    with run_worker_on_broker(environment, broker_port):
         with run_redis(broker_port):
             wait_for_file_deletions(db)
         client.delete("/me", headers=visitor_headers)
