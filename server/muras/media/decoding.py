@@ -9,6 +9,9 @@ from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 from muras.errors import ApplicationError, ErrorCode
 
 MAX_PIXEL_COUNT = 64_000_000
+# JPEG's own limit. A PNG of one row or column would otherwise take gigabytes to resample.
+MAX_EDGE_PX = 65_535
+STRIP_HEIGHT_PX = 256
 
 # open_image enforces MAX_PIXEL_COUNT, which is stricter than Pillow's own limit.
 Image.MAX_IMAGE_PIXELS = None
@@ -29,15 +32,11 @@ def decode_image(content: bytes, max_edge_px: int) -> Image.Image:
     """Return the JPEG or PNG in `content` as RGB, with no edge longer than `max_edge_px`."""
     try:
         source = open_image(content)
-        size = fit_size(source.size, max_edge_px)
-        # draft() makes the JPEG decoder skip resolution that the resize would discard.
-        source.draft(None, size)
-        source.load()
+        image = load_resized(source, fit_size(source.size, max_edge_px))
     except (OSError, SyntaxError, ValueError) as error:
         raise ApplicationError(ErrorCode.INVALID_IMAGE, "file is truncated or corrupt") from error
 
-    image = expand_mode(source).resize(size, Image.Resampling.LANCZOS, reducing_gap=3)
-    image = convert_to_srgb(remove_alpha(image), source.info.get("icc_profile"))
+    image = convert_to_srgb(image, source.info.get("icc_profile"))
     if (transpose := find_transpose(source)) is not None:
         image = image.transpose(transpose)
     # The JPEG encoder copies comments from `info` into its output.
@@ -53,12 +52,34 @@ def open_image(content: bytes) -> Image.Image:
         raise ApplicationError(
             ErrorCode.UNSUPPORTED_MEDIA_TYPE, "file must be a JPEG or PNG image"
         ) from error
-    if image.width * image.height > MAX_PIXEL_COUNT:
+    if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_EDGE_PX:
         raise ApplicationError(
             ErrorCode.IMAGE_TOO_LARGE,
-            f"file has {image.width}x{image.height} pixels; the limit is {MAX_PIXEL_COUNT}",
+            f"file has {image.width}x{image.height} pixels; "
+            f"the limits are {MAX_PIXEL_COUNT} in all and {MAX_EDGE_PX} on an edge",
         )
     return image
+
+
+def load_resized(source: Image.Image, size: tuple[int, int]) -> Image.Image:
+    """Narrow `source` strip by strip, so that its full-size pixels are never copied."""
+    # draft() makes the JPEG decoder skip resolution that the resize would discard.
+    source.draft(None, size)
+    width, _ = size
+    narrowed = Image.new(crop_opaque_strip(source, 0).mode, (width, source.height))
+    for top in range(0, source.height, STRIP_HEIGHT_PX):
+        strip = crop_opaque_strip(source, top)
+        narrowed.paste(resize_image(strip, (width, strip.height)), (0, top))
+    return resize_image(narrowed, size)
+
+
+def crop_opaque_strip(source: Image.Image, top: int) -> Image.Image:
+    bottom = min(top + STRIP_HEIGHT_PX, source.height)
+    return remove_alpha(expand_mode(source.crop((0, top, source.width, bottom))))
+
+
+def resize_image(image: Image.Image, size: tuple[int, int]) -> Image.Image:
+    return image.resize(size, Image.Resampling.LANCZOS, reducing_gap=3)
 
 
 def find_transpose(image: Image.Image) -> Image.Transpose | None:

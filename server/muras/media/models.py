@@ -33,7 +33,7 @@ class Media(Base):
 
 
 class PendingFileDeletion(Base):
-    """The key of a deleted `Media` row whose files the worker has yet to remove."""
+    """The key of a deleted image or a failed upload, whose files the worker has yet to remove."""
 
     __tablename__ = "pending_file_deletions"
 

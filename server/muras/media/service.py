@@ -7,20 +7,20 @@ from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import Role, User
 from muras.accounts.users import check_not_suspended, lock_user
 from muras.errors import ApplicationError, ErrorCode, FieldErrorCode, InvalidFieldError
-from muras.media.models import ImageType, Media, MediaSize
+from muras.media.models import ImageType, Media, MediaSize, PendingFileDeletion
 from muras.media.renditions import Renditions, create_renditions
 from muras.media.storage import write_files
 from muras.rate_limits.limits import EDITOR_UPLOADS, VISITOR_UPLOADS
 from muras.rate_limits.service import count_attempt
 
-# Decoding the largest allowed PNG takes hundreds of megabytes, so few run at once.
-executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
+# Decoding the largest allowed image takes hundreds of megabytes, so only one runs at a time.
+executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
 
 
 async def process_image(content: bytes, image_type: ImageType) -> Renditions:
@@ -67,12 +67,25 @@ async def upload_image(
         raise ApplicationError(ErrorCode.FORBIDDEN, "imageType panorama needs the editor role")
     await count_attempt(session, EDITOR_UPLOADS if is_editor else VISITOR_UPLOADS, user.id)
     renditions = await process_file(file, image_type)
-    await lock_user(session, user)
     key = secrets.token_hex(16)
+    await schedule_deletion_on_rollback(session, key)
+    await lock_user(session, user)
     await store_image(
         session, media_directory, renditions, key=key, image_type=image_type, owner_id=user.id
     )
     return key
+
+
+async def schedule_deletion_on_rollback(session: AsyncSession, key: str) -> None:
+    """Commit a pending deletion of `key`, and cancel it in the next transaction.
+
+    If that transaction never commits, even because the process is killed, the worker finds the
+    row and removes whatever files were written.
+    """
+    deletion = PendingFileDeletion(key=key)
+    session.add(deletion)
+    await session.commit()
+    await session.execute(delete(PendingFileDeletion).filter_by(id=deletion.id))
 
 
 async def validate_media_keys(

@@ -14,11 +14,16 @@ from muras.errors import ApplicationError, ErrorCode
 from muras.media.models import MediaSize
 
 CHUNK_BYTES = 128 * 1024
+TEMPORARY_SUFFIX = ".tmp"
+
+
+def get_key_directory(media_directory: Path, key: str) -> Path:
+    # The two-character prefix spreads the files over 256 directories.
+    return media_directory / key[:2]
 
 
 def get_file_path(media_directory: Path, key: str, size: MediaSize) -> Path:
-    # The two-character prefix spreads the files over 256 directories.
-    return media_directory / key[:2] / f"{key}-{size}.jpg"
+    return get_key_directory(media_directory, key) / f"{key}-{size}.jpg"
 
 
 async def stream_file(path: Path) -> AsyncIterator[bytes]:
@@ -32,6 +37,9 @@ async def write_files(media_directory: Path, key: str, contents: Mapping[MediaSi
     try:
         for size, content in contents.items():
             await write_file_atomically(get_file_path(media_directory, key, size), content)
+        # A renamed file survives a power failure only once its directories are synced too.
+        for directory in (get_key_directory(media_directory, key), media_directory):
+            await asyncio.to_thread(sync_directory, directory)
     except OSError as error:
         await delete_files(media_directory, key)
         if error.errno in (errno.ENOSPC, errno.EDQUOT):
@@ -40,7 +48,7 @@ async def write_files(media_directory: Path, key: str, contents: Mapping[MediaSi
 
 
 async def write_file_atomically(path: Path, content: bytes) -> None:
-    temporary_path = path.with_suffix(".tmp")
+    temporary_path = path.with_suffix(TEMPORARY_SUFFIX)
     await aiofiles.os.makedirs(path.parent, exist_ok=True)
     try:
         async with aiofiles.open(temporary_path, "wb") as file:
@@ -52,9 +60,19 @@ async def write_file_atomically(path: Path, content: bytes) -> None:
         await delete_file(temporary_path)
 
 
+def sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 async def delete_files(media_directory: Path, key: str) -> None:
     for size in MediaSize:
-        await delete_file(get_file_path(media_directory, key, size))
+        path = get_file_path(media_directory, key, size)
+        await delete_file(path)
+        await delete_file(path.with_suffix(TEMPORARY_SUFFIX))
 
 
 async def delete_file(path: Path) -> None:

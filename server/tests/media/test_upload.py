@@ -59,8 +59,9 @@ def test_file_over_10_megabytes_is_413(client, visitor_headers, byte_count):
     assert get_error(response) == (413, "payload_too_large")
 
 
-def test_image_over_64_megapixels_is_413(client, visitor_headers):
-    content = encode_image(Image.new("1", (8001, 8000)), "PNG")
+@pytest.mark.parametrize("size", [(8001, 8000), (65_536, 1), (1, 65_536)])
+def test_image_over_the_pixel_limits_is_413(client, visitor_headers, size):
+    content = encode_image(Image.new("1", size), "PNG")
 
     assert get_error(post_image(client, visitor_headers, content)) == (413, "image_too_large")
 
