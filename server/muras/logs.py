@@ -4,14 +4,30 @@ import logging
 import secrets
 import sys
 import time
+import traceback
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import Processor
+from structlog.typing import ExcInfo, Processor
 
 from muras.error_handling import create_error_response
 
 logger = structlog.get_logger()
+
+
+def format_exception(exc_info: ExcInfo) -> str:
+    """Return the type and frames of the exception and its causes, but not their messages.
+
+    The messages of PostgreSQL and Pydantic quote the offending values, which can be credentials.
+    """
+    lines = []
+    exception: BaseException | None = exc_info[1]
+    while exception:
+        reason = f": {exception.strerror}" if isinstance(exception, OSError) else ""
+        lines.append(f"{type(exception).__module__}.{type(exception).__qualname__}{reason}\n")
+        lines += traceback.format_tb(exception.__traceback__)
+        exception = exception.__cause__
+    return "".join(lines)
 
 
 def configure_logging() -> None:
@@ -20,7 +36,7 @@ def configure_logging() -> None:
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
+        structlog.processors.ExceptionRenderer(format_exception),
     ]
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
