@@ -4,5 +4,7 @@ import { EdgeFade } from './gradients';
 
 /** Keeps the status bar readable over full-bleed content that scrolls under it. */
 export function StatusBarScrim(): ReactNode {
-  return <EdgeFade edge="top" height={useSafeAreaInsets().top * 1.5} opacity={0.8} />;
+  return (
+    <EdgeFade edge="top" height={useSafeAreaInsets().top * 1.5} color="indigo" opacity={0.7} />
+  );
 }

@@ -11,6 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { sizes } from '@/theme/tokens';
 
 const MARK_SIZE = 42;
+/** A short illustration keeps the top of its subject. */
+const ILLUSTRATION_POSITION = { top: '25%', left: '50%' };
 const MIN_ILLUSTRATION_HEIGHT = 150;
 const MAX_ILLUSTRATION_HEIGHT = 330;
 
@@ -37,22 +39,27 @@ export function AuthLayout({
 }: AuthLayoutProps): ReactNode {
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
-  const freeHeight = useWindowDimensions().height - reservedHeight;
+  const paddingBottom = bottomPadding ?? bottomInset + sizes.floatingMargin;
+  const freeHeight = useWindowDimensions().height - reservedHeight - paddingBottom;
   const height = Math.min(Math.max(freeHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
   return (
     <View className="flex-1 bg-background">
       <FormScrollView className="">
         <View style={{ height, paddingTop: topInset }}>
-          <Image alt="" source={illustration} style={StyleSheet.absoluteFill} />
-          <EdgeFade edge="bottom" height="30%" />
+          <View aria-hidden className="absolute inset-0">
+            <Image
+              alt=""
+              source={illustration}
+              contentPosition={ILLUSTRATION_POSITION}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+          <EdgeFade edge="bottom" height="22%" />
           <View className="h-navigationBar flex-row items-center px-floatingMargin">
             {barButton}
           </View>
         </View>
-        <View
-          className="-mt-3 gap-3 px-screenMargin"
-          style={{ paddingBottom: bottomPadding ?? bottomInset + sizes.floatingMargin }}
-        >
+        <View className="-mt-1.5 gap-3 px-screenMargin" style={{ paddingBottom }}>
           <View className="flex-row items-center gap-3">
             <Mark size={MARK_SIZE} />
             <Text role="heading" variant="heading1" className="flex-1">

@@ -7,7 +7,7 @@ import towerImage from '../../../assets/images/burana-tower.jpg';
 import { AuthLayout, type AuthLayoutProps } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';
 
-const FORM_HEIGHT = 540;
+const FORM_HEIGHT = 490;
 
 interface SignInPanelProps extends Pick<AuthLayoutProps, 'barButton' | 'bottomPadding'> {
   /** Replaces the reason for signing in. */
@@ -28,7 +28,7 @@ export function SignInPanel({
     <AuthLayout
       illustration={towerImage}
       title={t('app.name')}
-      reservedHeight={FORM_HEIGHT + (layoutProps.bottomPadding ?? 0)}
+      reservedHeight={FORM_HEIGHT}
       {...layoutProps}
     >
       <Text variant="lead" color="onSurfaceVariant">

@@ -8,13 +8,18 @@ import { Text } from '@/components/ui/Text';
 import lakeImage from '../../../assets/images/issyk-kul.jpg';
 import { SettingsButton } from './SettingsButton';
 
+const MAX_LARGE_NAME_LENGTH = 15;
+
 export function ProfileHeader({ user }: { user: User }): ReactNode {
   const paddingTop = useSafeAreaInsets().top;
+  const isNameLong = user.displayName.length > MAX_LARGE_NAME_LENGTH;
   const [initial] = user.displayName.toUpperCase();
   return (
     <View>
       <View className="h-42 overflow-hidden rounded-b-card" style={{ paddingTop }}>
-        <Image alt="" source={lakeImage} style={StyleSheet.absoluteFill} />
+        <View aria-hidden className="absolute inset-0">
+          <Image alt="" source={lakeImage} contentPosition="top" style={StyleSheet.absoluteFill} />
+        </View>
         <View className="h-navigationBar justify-center px-floatingMargin">
           <SettingsButton />
         </View>
@@ -29,7 +34,7 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
           </View>
         </View>
         <View className="flex-1 pt-2">
-          <Text role="heading" variant="heading1">
+          <Text role="heading" variant={isNameLong ? 'heading2' : 'heading1'}>
             {user.displayName}
           </Text>
           <Text variant="small" color="onSurfaceVariant" numberOfLines={1}>

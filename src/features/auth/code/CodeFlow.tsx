@@ -12,7 +12,7 @@ import { CodeForm } from './CodeForm';
 import { CodeSignUpForm } from './CodeSignUpForm';
 
 /** The code form and the numeric keypad below it. */
-const FORM_HEIGHT = 570;
+const FORM_HEIGHT = 520;
 
 const STEP_TITLE_KEYS = {
   code: 'auth.code.title',
