@@ -72,12 +72,42 @@ test('a marker leads through its preview card to the venue', async ({ page, app,
 
 test('a tap on a cluster separates its venues', async ({ page, app, editor }) => {
   await createVenue(editor);
-  await createVenue(editor, { ...OPERA, lat: 42.8777, lon: 74.6047 });
+  await createVenue(editor, { ...OPERA, lat: 42.8777, lon: 74.6045 });
   await app.open();
 
   await page.getByRole('button', { name: 'Group of 2 places' }).tap();
 
   await expect(getMarkers(page)).toHaveCount(2);
+});
+
+test('dragging the sheet up opens the list', async ({ page, app, editor }) => {
+  await createVenue(editor);
+  await app.open();
+  await page.getByRole('button', { name: 'Places: 1' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(120, 300, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Places: 1', expanded: true })).toBeVisible();
+  await expect(getRows(page)).toHaveText([/History Museum/]);
+});
+
+test('a drag that starts on a marker pans the map and selects nothing', async ({
+  page,
+  app,
+  editor,
+}) => {
+  await createVenue(editor);
+  await app.open();
+  await getMarkers(page).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(370, 400, { steps: 4 });
+  await page.mouse.up();
+
+  await expect(getMap(page)).toHaveAttribute('data-center', /, 74\.59\d+$/);
+  await expect(page.getByRole('region', { name: 'Selected place' })).toBeHidden();
 });
 
 test('search finds a venue despite a typo', async ({ page, app, editor }) => {

@@ -96,7 +96,7 @@ scenario('offline', async ({ page, app, network, t }) => {
 scenario('same-position', async ({ page, app, t }) => {
   await app.grantLocation({ latitude: 40.7693, longitude: 73.3007 });
   await app.open();
-  await page.getByRole('button', { name: t('map.list.nearby') }).waitFor();
+  await page.locator('[data-center^="40.7"]').waitFor();
   const venues = t('counts.venues', { count: 2 });
   await page.getByRole('button', { name: t('map.clusterLabel', { venues }) }).tap();
   await page.getByText(t('map.list.samePosition')).waitFor();

@@ -19,6 +19,8 @@ import { useLocalize } from '@/i18n/localize';
 import type { ScreenProps } from '@/navigation/types';
 
 const HERO_HEIGHT = 452;
+/** Leaves room on the first screen for the reason why the details are missing. */
+const ERROR_HERO_HEIGHT = 220;
 
 export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
   const { venueId } = route.params;
@@ -37,7 +39,7 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
   return (
     <HeroScreen
       title={localize(summary.name).text}
-      heroHeight={HERO_HEIGHT}
+      heroHeight={query.isError && !venue ? ERROR_HERO_HEIGHT : HERO_HEIGHT}
       hero={<ImageCarousel imageKeys={venue?.photoKeys ?? coverKeys} />}
       actions={
         <>

@@ -15,11 +15,11 @@ export function MapControls({ onSearch, onHeightChange }: MapControlsProps): Rea
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="absolute inset-x-0 top-0 gap-1.5 pb-1"
-      style={{ paddingTop: insets.top + 8 }}
+      className="absolute inset-x-0 top-0 gap-1.5 pb-1 pt-0.5"
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
     >
       <EdgeFade edge="top" height="100%" opacity={0.92} />
+      <View style={{ height: insets.top }} />
       <MapSearchField onSearch={onSearch} />
       <TypeChips />
     </View>

@@ -6,7 +6,7 @@ import { useAdapters } from '@/adapters/context';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import type { Camera } from '@/geo/camera';
 import { useLocalize } from '@/i18n/localize';
-import { useMediaFile } from '@/offline/useMediaFile';
+import { useImageUri } from '@/offline/useImageUri';
 import { useCoordinates } from '@/stores/location';
 import { ClusterMarker } from './markers/ClusterMarker';
 import { hasRoomForLabel } from './markers/labelPlacement';
@@ -32,7 +32,9 @@ export function VenueMap(props: VenueMapProps): ReactNode {
   const localize = useLocalize();
   const [zoom, setZoom] = useState(camera.zoom);
   const coverKey = selectedVenue?.coverKey;
-  const cover = useMediaFile(coverKey ? { key: coverKey, size: 'thumbnail', kind: 'venue' } : null);
+  const cover = useImageUri(
+    coverKey ? { key: coverKey, size: 'thumbnail', kind: 'venue', isPrivate: false } : null,
+  );
 
   function describeVenue({ name, type }: VenueSummary): string {
     return `${localize(name).text}, ${t(`venueTypes.${type}`)}`;

@@ -17,6 +17,8 @@ export interface VenueResults {
   searchText: string;
   /** The filters that `venues` reflect. They can lag the store by a render. */
   filters: MapFiltersState;
+  /** Whether `venues` are in the order of the server's ranking. */
+  isRanked: boolean;
   /** Whether more venues may still arrive. */
   isPending: boolean;
   /** The catalog's query, if it failed with nothing stored. */
@@ -49,6 +51,7 @@ export function useVenueResults(): VenueResults {
     venues,
     searchText,
     filters,
+    isRanked: search.matches !== undefined,
     isPending: catalogQuery.isPending || search.isPending,
     failedQuery: catalogQuery.isError && !catalogQuery.data ? catalogQuery : null,
   };

@@ -1,9 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Venue, VenueSummary } from '@/api/generated/types.gen';
 import { LoadError } from '@/components/LoadError';
 import { Group } from '@/components/ui/Group';
+import { ListRow } from '@/components/ui/ListRow';
 import { LoadingPlaceholder, Skeleton } from '@/components/ui/Skeleton';
+import { useIsOffline } from '@/offline/connectivity';
 import { PositionRow } from './PositionRow';
 import { VenueDescription } from './VenueDescription';
 import { VenueFacts } from './VenueFacts';
@@ -15,6 +19,8 @@ interface VenueDetailsProps {
 
 /** The part of a venue that the catalog lacks, in each state of its query. */
 export function VenueDetails({ summary, query }: VenueDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
   if (query.data) {
     return (
       <>
@@ -27,9 +33,16 @@ export function VenueDetails({ summary, query }: VenueDetailsProps): ReactNode {
     return (
       <>
         <Group>
+          {isOffline && (
+            <ListRow
+              icon={WifiOff}
+              title={t('loadError.offlineTitle')}
+              subtitle={t('loadError.offlineMessage')}
+            />
+          )}
           <PositionRow position={summary} />
         </Group>
-        <LoadError query={query} isCompact />
+        {!isOffline && <LoadError query={query} isCompact />}
       </>
     );
   }

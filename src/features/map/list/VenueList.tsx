@@ -33,14 +33,14 @@ interface VenueListProps {
   onVenuePress: (venue: VenueSummary) => void;
 }
 
-/** Lists `venues` nearest first; search results keep their rank. */
+/** Lists `venues` nearest first; the server's search results keep their rank. */
 export function VenueList({ venues, results, onVenuePress }: VenueListProps): ReactNode {
   const { t } = useTranslation();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const listRef = useRef<FlashListRef<VenueSummary>>(null);
   const paddingBottom = useTabListPadding();
   const origin = useCoordinates() ?? BISHKEK;
-  const isRanked = results.searchText !== '';
+  const { isRanked } = results;
   const rows = useMemo(
     () => (isRanked ? venues : sortByDistance(venues, origin)),
     [venues, origin, isRanked],

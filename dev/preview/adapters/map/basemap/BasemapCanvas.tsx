@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pixel } from '@/geo/mercator';
+import { measureMapWork } from '../measureMapWork';
 import type { Viewport } from '../viewport';
 import { drawCity } from './drawCity';
 import { drawCountry } from './drawCountry';
@@ -9,6 +10,21 @@ import { cityPlans } from './cityPlans';
 
 const STREET_ZOOM = 10.5;
 const STREET_NAME_ZOOM = 13.5;
+
+function drawBasemap(
+  context: CanvasRenderingContext2D,
+  viewport: Viewport,
+  language: string,
+): void {
+  const { zoom } = viewport;
+  context.setTransform(devicePixelRatio, 0, 0, devicePixelRatio, 0, 0);
+  drawCountry(context, viewport);
+  for (const plan of cityPlans) {
+    if (zoom >= STREET_ZOOM) drawCity(context, viewport, plan);
+    if (zoom >= STREET_NAME_ZOOM) drawStreetNames(context, viewport, plan, language);
+    else drawCityName(context, viewport, plan.city, language);
+  }
+}
 
 interface BasemapCanvasProps extends Viewport {
   onClick: (pixel: Pixel) => void;
@@ -23,13 +39,7 @@ export function BasemapCanvas(props: BasemapCanvasProps): ReactNode {
     const context = canvasRef.current?.getContext('2d');
     if (!context) return;
     const viewport = { center, zoom, width, height };
-    context.setTransform(devicePixelRatio, 0, 0, devicePixelRatio, 0, 0);
-    drawCountry(context, viewport);
-    for (const plan of cityPlans) {
-      if (zoom >= STREET_ZOOM) drawCity(context, viewport, plan);
-      if (zoom >= STREET_NAME_ZOOM) drawStreetNames(context, viewport, plan, language);
-      else drawCityName(context, viewport, plan.city, language);
-    }
+    measureMapWork(() => drawBasemap(context, viewport, language));
   }, [center, zoom, width, height, language]);
 
   return (

@@ -69,7 +69,7 @@ export function drawStreetNames(
   }
   for (const { name, x, y } of parks) {
     const isWideEnough = (x[1] - x[0]) * scale > context.measureText(name[language] ?? '').width;
-    const position = { x: ((x[0] + x[1]) / 2) * scale, y: y[0] * scale + 16 };
+    const position = { x: ((x[0] + x[1]) / 2) * scale, y: ((y[0] + y[1]) / 2) * scale + 8 };
     if (isWideEnough) drawName(context, name[language], position);
   }
   context.restore();
