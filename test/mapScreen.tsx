@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { MapScreen } from '@/screens/MapScreen';
 import { createPage, matchPath, mockApi } from './api';
@@ -29,10 +29,6 @@ export function getMarkerLabels(): string[] {
 
 export function getRows() {
   return within(screen.getByLabelText('List of places')).queryAllByRole('button');
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Renders the Map tab and waits for its catalog. */

@@ -69,7 +69,7 @@ export function MediaImage({
       {!isUnavailable && uri && (
         <Image
           testID="media-image"
-          alt=""
+          accessibilityLabel=""
           source={source}
           recyclingKey={mediaKey}
           // The file cache is the only copy on disk, so that its limit and Clear cover everything.

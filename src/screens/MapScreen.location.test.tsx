@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { emitFix, grantLocation, mockDevice } from '../../test/expoLocation';
-import { getMap, pressButton, renderMapScreen } from '../../test/mapScreen';
+import { getMap, renderMapScreen } from '../../test/mapScreen';
+import { pressButton } from '../../test/userActions';
 
 const OSH = { lat: 40.5283, lon: 72.7985 };
 const BERLIN = { lat: 52.52, lon: 13.405 };

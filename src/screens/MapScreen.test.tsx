@@ -9,10 +9,10 @@ import {
   getRows,
   museum,
   opera,
-  pressButton,
   renderMapScreen,
 } from '../../test/mapScreen';
 import { renderWithProviders } from '../../test/render';
+import { pressButton } from '../../test/userActions';
 import { MapScreen } from './MapScreen';
 
 describe('filters', () => {

@@ -4,8 +4,8 @@ import type { Venue } from '@/api/generated/types.gen';
 import { createErrorBody, createPage, matchPath, mockApi, setOffline } from '../../test/api';
 import { grantLocation } from '../../test/expoLocation';
 import { createText, createVenue } from '../../test/factories/venues';
-import { pressButton } from '../../test/mapScreen';
 import { renderApp } from '../../test/render';
+import { pressButton } from '../../test/userActions';
 
 const VENUE_ID = '7b0c1c1e-5d0e-4a56-9a51-0d6c2f3f7a10';
 const mockDetails = () => mockApi.onGet(matchPath(`/venues/${VENUE_ID}`));
