@@ -1,6 +1,7 @@
 from datetime import datetime
 
 import pytest
+
 from dev.seed.schedule import Occurrence, calculate_start
 
 

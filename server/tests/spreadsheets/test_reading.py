@@ -4,6 +4,8 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 
 from muras.venues.models import Venue
+from tests.factories.venues import create_venue
+from tests.responses import get_error
 from tests.spreadsheets.files import (
     VENUE_HEADER,
     build_csv,
@@ -39,10 +41,6 @@ def build_zip(name, content):
     return output.getvalue()
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 @pytest.mark.parametrize("variant", EQUIVALENT_FILES)
 def test_variant_gives_the_same_record_as_the_clean_file(import_file, variant):
     import_file("venues", build_csv(VENUE_HEADER, ROW))
@@ -70,6 +68,33 @@ def test_question_marks_in_a_windows_1251_title_are_accepted(import_file, db):
     assert db.query(Venue).one().name["ru"] == "Что? Где? Когда?"
 
 
+@pytest.mark.parametrize("name", ["№1", "Я", "ө", "«»", "🏛"])
+def test_short_utf_8_file_keeps_its_text(import_file, db, name):
+    venue = create_venue(db)
+    import_file("venues", build_csv("id,name_ru", f"{venue.id},{name}"))
+    assert venue.name["ru"] == name
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1251"])
+def test_cyrillic_text_after_a_long_ascii_prefix_is_kept(import_file, db, encoding):
+    empty_rows = ["," * 100] * 3000
+    import_file("venues", build_csv(VENUE_HEADER, *empty_rows, ROW, encoding=encoding))
+    assert db.query(Venue).one().name["ru"] == "Музей"
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        build_csv(VENUE_HEADER, ROW, encoding="cp866"),
+        build_csv(VENUE_HEADER, ROW, encoding="mac-cyrillic"),
+        build_csv(VENUE_HEADER, ROW).decode("cp1251").encode(),
+    ],
+    ids=["MS-DOS", "Macintosh", "UTF-8 opened as Windows-1251"],
+)
+def test_text_in_the_wrong_encoding_is_refused(import_file, content):
+    assert list_errors(import_file("venues", content)) == [(2, "name_ru", "lost_characters")]
+
+
 def test_unquoted_separator_in_a_value_is_refused(import_file):
     report = import_file("venues", build_csv(VENUE_HEADER, "Музей,museum,bishkek,42,87,74,6"))
 
@@ -95,7 +120,7 @@ def test_workbook_with_records_on_two_sheets_is_refused(upload_file):
 
     response = upload_file("venues", save_workbook(workbook))
 
-    assert get_refusal(response) == (422, "invalid_spreadsheet")
+    assert get_error(response) == (422, "invalid_spreadsheet")
 
 
 UNREADABLE_FILES = {
@@ -103,6 +128,7 @@ UNREADABLE_FILES = {
     "no header": build_csv(ROW),
     "repeated column": build_csv(f"{VENUE_HEADER},LAT", f"{ROW},41"),
     "unclosed quote": build_csv(VENUE_HEADER, f'"{ROW}', ROW),
+    "truncated UTF-8": build_csv("id,name_ru", "1,Музей")[:-1],
     "truncated XLSX": build_xlsx(HEADER_CELLS, ROW_CELLS)[:2000],
     "other archive": build_zip("word/document.xml", "<document/>"),
 }
@@ -112,19 +138,19 @@ UNREADABLE_FILES = {
 def test_unreadable_file_is_refused(upload_file, fault):
     response = upload_file("venues", UNREADABLE_FILES[fault])
 
-    assert get_refusal(response) == (422, "invalid_spreadsheet")
+    assert get_error(response) == (422, "invalid_spreadsheet")
 
 
 def test_legacy_xls_is_refused_as_an_unsupported_type(upload_file):
     response = upload_file("venues", b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(512))
 
-    assert get_refusal(response) == (415, "unsupported_media_type")
+    assert get_error(response) == (415, "unsupported_media_type")
 
 
 def test_file_over_ten_megabytes_is_refused(upload_file):
     response = upload_file("venues", b"a" * (10 * 1024 * 1024 + 1))
 
-    assert get_refusal(response) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 def test_file_with_twenty_thousand_rows_is_read(import_file):
@@ -136,10 +162,10 @@ def test_file_with_twenty_thousand_rows_is_read(import_file):
 def test_file_over_twenty_thousand_rows_is_refused(upload_file):
     response = upload_file("venues", build_csv(VENUE_HEADER, *[ROW] * 20_001))
 
-    assert get_refusal(response) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 def test_workbook_that_unpacks_beyond_the_limit_is_refused(upload_file):
     response = upload_file("venues", build_zip("xl/sharedStrings.xml", bytes(65 * 1024 * 1024)))
 
-    assert get_refusal(response) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")

@@ -21,6 +21,8 @@ _FORMULA_ERRORS = frozenset(
 )
 # Saving as Windows-1251 turns ң, ө and ү into "?". Punctuation never sits inside a word.
 _LOST_LETTER = re.compile(r"\?[а-яё]|\?-[а-яёА-ЯЁ]|(?<![а-яё?])\?+[А-ЯЁ]|(?:^|\s)\?{3}|\ufffd")
+# Serbian and Macedonian letters: text that once passed through the wrong encoding is full of them.
+_CORRUPTED_LETTER = re.compile("[ЂђЃѓЅѕЈјЉљЊњЋћЌќЏџ]")
 
 
 def normalize_text(text: str) -> str:
@@ -69,7 +71,7 @@ def parse_literal(text: str) -> str:
 
 
 def parse_text(text: str) -> str:
-    if _LOST_LETTER.search(text):
+    if _LOST_LETTER.search(text) or _CORRUPTED_LETTER.search(text):
         raise CellError(
             ImportErrorCode.LOST_CHARACTERS,
             "Letters were replaced when the file was saved; save the original as XLSX or UTF-8 CSV",

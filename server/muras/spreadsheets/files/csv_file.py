@@ -4,13 +4,14 @@ import re
 from collections.abc import Collection, Iterable, Iterator, Sequence
 from itertools import islice
 
-from charset_normalizer import from_bytes
+import chardet
 
+from muras.body_limit import MAX_UPLOAD_BYTES
 from muras.spreadsheets.cells.text import format_cell, normalize_text
 from muras.spreadsheets.errors import InvalidSpreadsheetError, UnsupportedSpreadsheetError
 from muras.spreadsheets.files.table import HEADER_SEARCH_ROW_COUNT, Table, find_header, read_table
 
-_ENCODINGS = ["ascii", "utf_8", "utf_16", "cp1251"]
+_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1251"]
 _DELIMITERS = ",;\t|"
 # A leading apostrophe keeps a spreadsheet from evaluating the cell. Text that already has
 # apostrophes there gets one more, so that reading can always remove exactly one.
@@ -18,11 +19,7 @@ _FORMULA_START = re.compile(r"'*[=+\-@]")
 
 
 def read_csv(content: bytes, column_names: Collection[str]) -> Table:
-    # The noise threshold is off: it would reject valid text that is rich in symbols.
-    decoded = from_bytes(content, cp_isolation=_ENCODINGS, threshold=float("inf")).best()
-    if decoded is None:
-        raise UnsupportedSpreadsheetError
-    text = str(decoded)
+    text = _decode_text(content)
     delimiter = max(_DELIMITERS, key=lambda item: _count_known_columns(text, item, column_names))
     return read_table([_iterate_rows(text, delimiter)], column_names)
 
@@ -34,6 +31,18 @@ def write_csv(header: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes:
     writer.writerows([_escape_formula(format_cell(value)) for value in row] for row in rows)
     # Excel needs the byte order mark to recognize UTF-8.
     return output.getvalue().encode("utf-8-sig")
+
+
+def _decode_text(content: bytes) -> str:
+    encoding = chardet.detect(
+        content, max_bytes=MAX_UPLOAD_BYTES, include_encodings=_ENCODINGS, no_match_encoding="utf-8"
+    )["encoding"]
+    if encoding is None:
+        raise UnsupportedSpreadsheetError
+    try:
+        return content.decode(encoding)
+    except UnicodeDecodeError as error:
+        raise InvalidSpreadsheetError(f"Byte {error.start} is not valid {encoding}") from error
 
 
 def _count_known_columns(text: str, delimiter: str, column_names: Collection[str]) -> int:
