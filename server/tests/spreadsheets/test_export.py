@@ -8,7 +8,7 @@ from openpyxl import load_workbook
 from tests.factories.events import create_event
 from tests.factories.rows import build_text
 from tests.factories.venues import build_venue_body, create_venue
-from tests.spreadsheets.files import get_counts, list_errors, save_workbook
+from tests.spreadsheets.files import build_xlsx, get_counts, list_errors, save_workbook
 
 FORMATS = ["xlsx", "csv"]
 
@@ -78,6 +78,20 @@ def test_csv_escapes_text_that_resembles_a_formula(download_file, db):
 
     assert (row["name_ru"], row["name_ky"], row["name_en"]) == ("'=1+1", "'-1", "'@SUM(A1)")
     assert row["phone"] == "'+996 312 000000"
+
+
+def test_csv_escapes_text_that_resembles_a_number_or_date(download_file, db):
+    create_venue(db, phone="0312626105", hours=build_text("9-18", "9:00", "9 to 6"))
+    [row] = read_csv_rows(download_file("venues/export", "csv"))
+    assert (row["hours_ru"], row["hours_ky"], row["hours_en"]) == ("'9-18", "'9:00", "9 to 6")
+    assert (row["phone"], row["lat"], row["version"]) == ("'0312626105", "42.8777", "1")
+
+
+def test_csv_export_saved_as_xlsx_changes_nothing(download_file, import_file, db):
+    create_venue(db, name=build_text("=1+1", "'=A1", "007"), phone="+996 312 000000")
+    [row] = read_csv_rows(download_file("venues/export", "csv"))
+    report = import_file("venues", build_xlsx(list(row), list(row.values())))
+    assert (get_counts(report), report["errors"]) == ((0, 0, 1), [])
 
 
 def test_event_export_shows_the_venue_name_and_bishkek_time(download_file, db):

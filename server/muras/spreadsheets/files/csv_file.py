@@ -1,6 +1,5 @@
 import csv
 import io
-import re
 from collections.abc import Collection, Iterable, Iterator, Sequence
 from itertools import islice
 
@@ -9,13 +8,11 @@ import chardet
 from muras.body_limit import MAX_UPLOAD_BYTES
 from muras.spreadsheets.cells.text import format_cell, normalize_text
 from muras.spreadsheets.errors import InvalidSpreadsheetError, UnsupportedSpreadsheetError
+from muras.spreadsheets.files.escaping import escape_text, unescape_text
 from muras.spreadsheets.files.table import HEADER_SEARCH_ROW_COUNT, Table, find_header, read_table
 
 _ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1251"]
 _DELIMITERS = ",;\t|"
-# A leading apostrophe keeps a spreadsheet from evaluating the cell. Text that already has
-# apostrophes there gets one more, so that reading can always remove exactly one.
-_FORMULA_START = re.compile(r"'*[=+\-@]")
 
 
 def read_csv(content: bytes, column_names: Collection[str]) -> Table:
@@ -28,7 +25,7 @@ def write_csv(header: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes:
     output = io.StringIO()
     writer = csv.writer(output)
     writer.writerow(header)
-    writer.writerows([_escape_formula(format_cell(value)) for value in row] for row in rows)
+    writer.writerows(map(_format_value, row) for row in rows)
     # Excel needs the byte order mark to recognize UTF-8.
     return output.getvalue().encode("utf-8-sig")
 
@@ -57,14 +54,11 @@ def _iterate_rows(text: str, delimiter: str) -> Iterator[list[str]]:
         # Without `strict`, an unclosed quote would swallow the rest of the file into one cell.
         for row in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
             row_count += 1
-            yield [_unescape_formula(normalize_text(cell)) for cell in row]
+            yield [unescape_text(normalize_text(cell)) for cell in row]
     except csv.Error as error:
         raise InvalidSpreadsheetError(f"Row {row_count + 1} is not valid CSV: {error}") from error
 
 
-def _escape_formula(text: str) -> str:
-    return f"'{text}" if _FORMULA_START.match(text) else text
-
-
-def _unescape_formula(text: str) -> str:
-    return text.removeprefix("'") if _FORMULA_START.match(text) else text
+def _format_value(value: object) -> str:
+    text = format_cell(value)
+    return escape_text(text) if isinstance(value, str | list) else text

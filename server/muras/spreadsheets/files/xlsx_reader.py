@@ -12,6 +12,7 @@ from openpyxl.worksheet.worksheet import Worksheet
 
 from muras.spreadsheets.cells.text import format_cell
 from muras.spreadsheets.errors import InvalidSpreadsheetError, SpreadsheetTooLargeError
+from muras.spreadsheets.files.escaping import unescape_text
 from muras.spreadsheets.files.table import MAX_COLUMN_COUNT, Table, read_table
 
 MAX_UNPACKED_BYTES = 64 * 1024 * 1024
@@ -69,4 +70,5 @@ def _read_cell(cell: ReadOnlyCell) -> str:
         value = (value + timedelta(milliseconds=500)).replace(microsecond=0)
         if value.time() == time.min and is_datetime(cell.number_format.lower()) == "date":
             value = value.date()
-    return format_cell(value)
+    # A CSV export that was saved as XLSX still has its apostrophes.
+    return unescape_text(format_cell(value))

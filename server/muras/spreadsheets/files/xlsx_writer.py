@@ -11,6 +11,7 @@ from openpyxl.worksheet.worksheet import Worksheet
 
 from muras.spreadsheets.cells.text import format_cell, to_bishkek_time
 from muras.spreadsheets.columns import TEXT_FORMAT, Column
+from muras.spreadsheets.files.escaping import escape_text
 from muras.spreadsheets.files.table import MAX_ROW_COUNT
 
 
@@ -55,7 +56,8 @@ def _create_cell(sheet: Worksheet, column: Column, value: object) -> Cell | None
     elif isinstance(value, int) and column.number_format != TEXT_FORMAT:
         cell = WriteOnlyCell(sheet, value)
     else:
-        cell = WriteOnlyCell(sheet, text)
+        # A text cell needs no escape, but the reader would remove the text's own apostrophe.
+        cell = WriteOnlyCell(sheet, escape_text(text) if text.startswith("'") else text)
         # openpyxl would store text that starts with "=" as a formula.
         cell.data_type = "s"
     cell.number_format = column.number_format
