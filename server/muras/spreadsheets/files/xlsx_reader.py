@@ -1,12 +1,15 @@
 import io
 import zlib
-from collections.abc import Collection, Iterator
+from collections.abc import Collection, Iterator, Sequence
 from contextlib import closing
 from datetime import datetime, time, timedelta
 from zipfile import BadZipFile, ZipFile
 
-from openpyxl import load_workbook
+from openpyxl import Workbook, load_workbook
+from openpyxl.cell.cell import TYPE_FORMULA, TYPE_FORMULA_CACHE_STRING
 from openpyxl.cell.read_only import ReadOnlyCell
+from openpyxl.formula.tokenizer import TokenizerError
+from openpyxl.formula.translate import TranslatorError
 from openpyxl.styles.numbers import is_datetime
 from openpyxl.worksheet.worksheet import Worksheet
 
@@ -28,6 +31,8 @@ _DAMAGED_WORKBOOK_ERRORS = (
     OSError,
     RuntimeError,
     SyntaxError,
+    TokenizerError,
+    TranslatorError,
     TypeError,
     ValueError,
     zlib.error,
@@ -37,12 +42,16 @@ _DAMAGED_WORKBOOK_ERRORS = (
 def read_xlsx(content: bytes, column_names: Collection[str]) -> Table:
     try:
         _check_unpacked_size(content)
-        workbook = load_workbook(
-            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
-        with closing(workbook):
-            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-            return read_table(map(_iterate_rows, sheets), column_names)
+        with (
+            closing(_open_workbook(content, data_only=False)) as workbook,
+            closing(_open_workbook(content, data_only=True)) as results,
+        ):
+            sheets = (
+                _iterate_rows(sheet, results[sheet.title])
+                for sheet in workbook.worksheets
+                if sheet.sheet_state == "visible"
+            )
+            return read_table(sheets, column_names)
     except _DAMAGED_WORKBOOK_ERRORS as error:
         raise InvalidSpreadsheetError("The file is damaged, or is not an XLSX workbook") from error
 
@@ -57,10 +66,31 @@ def _check_unpacked_size(content: bytes) -> None:
         )
 
 
-def _iterate_rows(sheet: Worksheet) -> Iterator[list[str]]:
+def _open_workbook(content: bytes, *, data_only: bool) -> Workbook:
+    """openpyxl reads either the formulas or, with `data_only`, their saved results."""
+    return load_workbook(io.BytesIO(content), read_only=True, data_only=data_only, keep_links=False)
+
+
+def _iterate_rows(sheet: Worksheet, result_sheet: Worksheet) -> Iterator[list[str]]:
+    """`result_sheet` is parsed only as far as the last row that has a formula."""
+    result_rows = _enumerate_rows(result_sheet)
+    for row_index, row in _enumerate_rows(sheet):
+        if any(cell.data_type == TYPE_FORMULA for cell in row):
+            results = next(cells for index, cells in result_rows if index == row_index)
+            yield list(map(_read_result, row, results))
+        else:
+            yield ["" if cell.value is None else _read_cell(cell) for cell in row]
+
+
+def _enumerate_rows(sheet: Worksheet) -> Iterator[tuple[int, Sequence[ReadOnlyCell]]]:
     # Explicit bounds replace the sheet's declared dimensions, which some writers get wrong.
-    for row in sheet.iter_rows(max_row=_EXCEL_ROW_COUNT, max_col=MAX_COLUMN_COUNT):
-        yield ["" if cell.value is None else _read_cell(cell) for cell in row]
+    return enumerate(sheet.iter_rows(max_row=_EXCEL_ROW_COUNT, max_col=MAX_COLUMN_COUNT))
+
+
+def _read_result(cell: ReadOnlyCell, result: ReadOnlyCell) -> str:
+    """Read a formula with no saved result as an error, because a blank would clear the field."""
+    has_result = result.value is not None or result.data_type == TYPE_FORMULA_CACHE_STRING
+    return "#N/A" if cell.data_type == TYPE_FORMULA and not has_result else _read_cell(result)
 
 
 def _read_cell(cell: ReadOnlyCell) -> str:
