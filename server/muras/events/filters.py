@@ -1,23 +1,21 @@
 """The event list's query parameters, and the span of time that they select."""
 
 from datetime import date, datetime, time, timedelta
-from typing import Annotated, NamedTuple, Self
+from typing import NamedTuple, Self
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import Field, model_validator
 
 from muras.errors import FieldErrorCode, InvalidFieldError
 from muras.events.models import EventCategory
 from muras.field_errors import create_rule_error
 from muras.paging import PageQuery
-from muras.schemas import MAX_YEAR, check_year
+from muras.schemas import MAX_YEAR, Day
 
 BISHKEK_TIME_ZONE = ZoneInfo("Asia/Bishkek")
 DEFAULT_RANGE_DAYS = 30
 MAX_RANGE_DAYS = 366
-
-Day = Annotated[date, AfterValidator(check_year)]
 
 
 class EventQuery(PageQuery):

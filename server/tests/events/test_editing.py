@@ -28,6 +28,8 @@ def copy_event(client, editor_headers):
         ({"title": {"en": "Concert"}}, ("title.ru", "required")),
         ({"title": {"en": "Concert"}, "status": "cancelled"}, ("title.ru", "required")),
         ({"startsAt": "2099-01-16T18:30:00"}, ("startsAt", "invalid_format")),
+        ({"startsAt": "20990116"}, ("startsAt", "invalid_format")),
+        ({"startsAt": 2099}, ("startsAt", "invalid_format")),
         ({"startsAt": "0001-01-01T00:00:00+06:00"}, ("startsAt", "out_of_range")),
         ({"endsAt": "2099-01-16T12:30:00Z"}, ("endsAt", "ends_before_start")),
         ({"priceKgs": 300}, ("priceKgs", "invalid_value")),

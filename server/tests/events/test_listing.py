@@ -157,6 +157,7 @@ def test_range_of_366_days_is_accepted(list_titles):
         ({"startDate": "2028-01-01", "endDate": "2029-01-01"}, ("endDate", "out_of_range")),
         ({"startDate": "9999-12-31"}, ("startDate", "out_of_range")),
         ({"startDate": "16.01.2027"}, ("startDate", "invalid_format")),
+        ({"startDate": "0"}, ("startDate", "invalid_format")),
         ({"radiusKm": 5}, ("radiusKm", "invalid_value")),
         ({"lat": 42.8}, ("lon", "required")),
         ({"lat": "NaN", "lon": 74}, ("lat", "invalid_format")),
