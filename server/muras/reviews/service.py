@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import User
 from muras.accounts.users import check_not_suspended, lock_user
+from muras.content.inputs import list_indexed_keys
 from muras.errors import ApplicationError, ErrorCode, ErrorDetails, NotFoundError
 from muras.media.models import ImageType, Media
 from muras.media.references import delete_unreferenced_media
@@ -25,7 +26,7 @@ from muras.venues.references import check_venue_published
 async def create_review(
     session: AsyncSession, user: User, venue_id: UUID, fields: schemas.ReviewInput
 ) -> schemas.Review:
-    await begin_write(session, user, fields)
+    await begin_write(session, user)
     await check_venue_published(session, venue_id)
     existing_id = await session.scalar(
         select(Review.id).filter_by(user_id=user.id, venue_id=venue_id)
@@ -36,6 +37,7 @@ async def create_review(
             "This account has already reviewed the venue",
             ErrorDetails(review_id=existing_id),
         )
+    await check_photos(session, user, fields.photo_keys)
     review = Review(venue_id=venue_id, user_id=user.id, **fields.model_dump(by_alias=False))
     if await session.get(DeletedHiddenReview, {"user_id": user.id, "venue_id": venue_id}):
         review.status = ReviewStatus.REPORTED
@@ -47,8 +49,9 @@ async def create_review(
 async def update_review(
     session: AsyncSession, user: User, review_id: UUID, fields: schemas.ReviewInput
 ) -> schemas.Review:
-    await begin_write(session, user, fields)
+    await begin_write(session, user)
     review = await lock_own_review(session, user, review_id)
+    await check_photos(session, user, fields.photo_keys)
     removed_keys = set(review.photo_keys) - set(fields.photo_keys)
     review.rating, review.text, review.photo_keys = fields.rating, fields.text, fields.photo_keys
     if session.is_modified(review):
@@ -68,11 +71,14 @@ async def delete_review(session: AsyncSession, user: User, review_id: UUID) -> N
     await update_rating(session, review.venue_id)
 
 
-async def begin_write(session: AsyncSession, user: User, fields: schemas.ReviewInput) -> None:
+async def begin_write(session: AsyncSession, user: User) -> None:
     check_not_suspended(user)
     await count_attempt(session, REVIEW_WRITES, user.id)
     await lock_user(session, user)
-    keys_by_field = {f"photoKeys.{index}": key for index, key in enumerate(fields.photo_keys)}
+
+
+async def check_photos(session: AsyncSession, user: User, keys: list[str]) -> None:
+    keys_by_field = list_indexed_keys("photoKeys", keys)
     await validate_media_keys(session, keys_by_field, ImageType.PHOTO, owner_id=user.id)
 
 

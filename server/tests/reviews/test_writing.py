@@ -112,6 +112,14 @@ def test_only_the_author_can_edit_or_delete(client, db, venue, editor_headers):
     assert client.delete(f"/reviews/{review.id}", headers=editor_headers).status_code == 403
 
 
+def test_other_users_edit_is_403_even_with_the_reviews_photos(
+    client, db, venue, visitor, editor_headers
+):
+    keys = [create_media(db, owner_id=visitor.id).key]
+    review = create_review(db, venue, visitor, photo_keys=keys)
+    assert put_review(client, editor_headers, review.id, photoKeys=keys).status_code == 403
+
+
 def test_edit_deletes_only_the_removed_photo(client, db, venue, visitor, visitor_headers):
     keys = [upload_image(client, visitor_headers) for _ in range(2)]
     review = create_review(db, venue, visitor, photo_keys=keys)
