@@ -57,7 +57,7 @@ async def update_review(
     if session.is_modified(review):
         review.edited_at = get_current_time()
         await delete_photos(session, removed_keys)
-        await update_rating(session, review.venue_id)
+        await update_rating_unless_hidden(session, review)
     return await get_review(session, review.id)
 
 
@@ -68,7 +68,13 @@ async def delete_review(session: AsyncSession, user: User, review_id: UUID) -> N
         await session.merge(DeletedHiddenReview(user_id=user.id, venue_id=review.venue_id))
     await session.delete(review)
     await delete_photos(session, review.photo_keys)
-    await update_rating(session, review.venue_id)
+    await update_rating_unless_hidden(session, review)
+
+
+async def update_rating_unless_hidden(session: AsyncSession, review: Review) -> None:
+    """A hidden review is not in the rating, and guests must not be told that it changed."""
+    if review.status != ReviewStatus.HIDDEN:
+        await update_rating(session, review.venue_id)
 
 
 async def begin_write(session: AsyncSession, user: User) -> None:
