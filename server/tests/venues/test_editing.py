@@ -4,6 +4,7 @@ import pytest
 
 from tests.factories.events import create_event
 from tests.factories.media import create_media
+from tests.factories.reviews import create_review
 from tests.factories.venues import build_venue_body, create_venue
 from tests.responses import get_error, list_field_errors
 
@@ -49,6 +50,12 @@ def test_invalid_venue_is_refused_naming_the_field(post_venue, fields, expected)
 def test_panorama_cannot_be_a_venue_photo(post_venue, db):
     key = create_media(db, image_type="panorama").key
 
+    assert list_field_errors(post_venue(photoKeys=[key])) == [("photoKeys.0", "invalid_value")]
+
+
+def test_photo_of_a_review_cannot_be_a_venue_photo(post_venue, db):
+    key = create_media(db).key
+    create_review(db, create_venue(db), photo_keys=[key])
     assert list_field_errors(post_venue(photoKeys=[key])) == [("photoKeys.0", "invalid_value")]
 
 
