@@ -12,6 +12,8 @@ from rapidfuzz.distance import OSA
 from muras.content.search_words import list_word_forms, romanize_word, split_words
 
 MIN_TYPO_WORD_LENGTH = 5
+# People add or omit these when they type a name.
+STOP_WORDS = frozenset({"the", "of", "and", "им", "имени", "атындагы"})
 LAST_CODE_POINT = "\U0010ffff"
 
 
@@ -27,7 +29,7 @@ def build_phrase_key(words: Iterable[str]) -> str:
     return " ".join(sorted(map(romanize_word, words)))
 
 
-def list_edges(word: str) -> tuple[str, str]:
+def list_affixes(word: str) -> tuple[str, str]:
     """One typo in a word of five letters or more leaves its first two or its last two intact."""
     return f"{word[:2]}-", f"-{word[-2:]}"
 
@@ -43,19 +45,20 @@ class SearchIndex:
         for index, terms in enumerate(documents):
             self._add_document(index, terms)
         self._sorted_words = sorted(self._documents_by_word)
-        self._words_by_edge: dict[str, list[str]] = defaultdict(list)
+        self._words_by_affix: dict[str, list[str]] = defaultdict(list)
         for word in self._sorted_words:
-            for edge in list_edges(word):
-                self._words_by_edge[edge].append(word)
+            for affix in list_affixes(word):
+                self._words_by_affix[affix].append(word)
 
     def find_documents(self, query: str) -> Iterator[int]:
-        """Yield the index of each document that matches every word, best match first."""
+        """Yield the index of each document that matches every required word, best first."""
         words = split_words(query)
         if not words:
             return
         tiers = [set(self._documents_by_phrase.get(build_phrase_key(words), ()))]
-        word_matches = [self._match_word(word) for word in set(words)]
-        tiers += [set.intersection(*kind) for kind in zip(*word_matches, strict=True)]
+        required_words = (set(words) - STOP_WORDS) or set(words)
+        word_matches = [self._match_word(word) for word in required_words]
+        tiers += [set.intersection(*index_sets) for index_sets in zip(*word_matches, strict=True)]
         if len(words) > 1:
             tiers.append(self._collect_documents(list_word_forms("".join(words))))
 
@@ -91,8 +94,8 @@ class SearchIndex:
         return self._sorted_words[start : bisect_left(self._sorted_words, prefix + LAST_CODE_POINT)]
 
     def _find_corrections(self, word: str) -> Iterator[str]:
-        for edge in list_edges(word):
-            candidates = self._words_by_edge.get(edge, [])
+        for affix in list_affixes(word):
+            candidates = self._words_by_affix.get(affix, [])
             matches = process.extract(
                 word, candidates, scorer=OSA.distance, score_cutoff=1, limit=None
             )

@@ -17,8 +17,8 @@ NAMES = [
 
 
 def search(query, names=NAMES):
-    index = SearchIndex([[name] for name in names])
-    return [names[position] for position in index.find_documents(query)]
+    search_index = SearchIndex([[name] for name in names])
+    return [names[index] for index in search_index.find_documents(query)]
 
 
 @pytest.mark.parametrize(
@@ -60,6 +60,15 @@ def test_one_typo_in_a_word_of_five_letters_is_tolerated(query):
 @pytest.mark.parametrize("query", ["робот", "тош", "абат"])
 def test_two_typos_or_a_typo_in_a_short_word_find_nothing(query):
     assert search(query) == []
+
+
+@pytest.mark.parametrize("query", ["the centre of art", "им. Айтматов"])
+def test_stop_word_is_not_required(query):
+    assert search(query, ["Aitmatov Art Centre", "Theatre"]) == ["Aitmatov Art Centre"]
+
+
+def test_stop_word_alone_is_a_prefix():
+    assert search("the", ["Aitmatov Art Centre", "Theatre"]) == ["Theatre"]
 
 
 def test_every_word_must_match():
