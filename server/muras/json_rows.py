@@ -1,9 +1,7 @@
-from typing import Any
-
-from sqlalchemy import Select, Text, cast, func, select
+from sqlalchemy import Select, SelectBase, Text, cast, func, select
 
 
-def select_as_json(statement: Select[*tuple[Any, ...]]) -> Select[str]:
+def select_as_json(statement: SelectBase) -> Select[str]:
     """Return each row as JSON text for `model_validate_json`.
 
     On the busiest reads, this takes far less Python time than decoding the columns one by one.

@@ -133,14 +133,17 @@ def upgrade() -> None:
         "ix_events_duration", "events", [sa.literal_column("(ends_at - starts_at)")], unique=False
     )
     op.create_index(
-        op.f("ix_events_starts_at_id_ends_at"),
+        op.f("ix_events_starts_at_id_ends_at_category_is_free"),
         "events",
-        ["starts_at", "id", "ends_at"],
+        ["starts_at", "id", "ends_at", "category", "is_free"],
         unique=False,
     )
     op.create_index(op.f("ix_events_updated_at_id"), "events", ["updated_at", "id"], unique=False)
     op.create_index(
-        op.f("ix_events_venue_id_starts_at"), "events", ["venue_id", "starts_at"], unique=False
+        op.f("ix_events_venue_id_starts_at_ends_at_category_is_free"),
+        "events",
+        ["venue_id", "starts_at", "ends_at", "category", "is_free"],
+        unique=False,
     )
     op.create_table(
         "tours",

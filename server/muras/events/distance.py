@@ -2,7 +2,7 @@
 
 import math
 
-from sqlalchemy import ColumnElement, Double, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, Double, and_, any_, bindparam, func, literal_column, select
 
 from muras.events.models import Event
 from muras.venues.models import Venue
@@ -32,11 +32,23 @@ SELECT_VENUE_IDS_IN_BOX = (
     .correlate(None)
 )
 
-# The bounding box discards distant events before the join. IS TRUE keeps it a hashed filter on the
-# ordered scan of events: as a join, the planner would sort every event of a city for one page.
-IS_WITHIN_RADIUS = and_(
-    Event.venue_id.in_(SELECT_VENUE_IDS_IN_BOX).is_(True),
-    bindparam("radius_km", type_=Double) >= DISTANCE_KM,
+IS_WITHIN_RADIUS = bindparam("radius_km", type_=Double) >= DISTANCE_KM
+
+MAX_VENUE_LOOKUPS = 100
+FIRST_VENUES_IN_BOX = SELECT_VENUE_IDS_IN_BOX.limit(
+    literal_column(f"{MAX_VENUE_LOOKUPS + 1}")
+).cte()
+HAS_FEW_VENUES = select(func.count() <= MAX_VENUE_LOOKUPS).select_from(FIRST_VENUES_IN_BOX)
+
+# The planner cannot tell a city from a valley, so the query has a branch for each, of which one
+# runs. The events of a few venues are looked up and sorted. Among many venues, a scan in order of
+# start soon fills the page, and IS TRUE keeps the box a hashed filter on that scan.
+BOX_BRANCHES = (
+    and_(
+        HAS_FEW_VENUES.scalar_subquery(),
+        Event.venue_id == any_(func.array(select(FIRST_VENUES_IN_BOX).scalar_subquery())),
+    ),
+    and_(~HAS_FEW_VENUES.scalar_subquery(), Event.venue_id.in_(SELECT_VENUE_IDS_IN_BOX).is_(True)),
 )
 
 

@@ -15,11 +15,12 @@ from sqlalchemy import (
     null,
     select,
     tuple_,
+    union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.content.visibility import IS_PUBLIC_EVENT
-from muras.events.distance import DISTANCE_KM, IS_WITHIN_RADIUS, get_bounding_box
+from muras.events.distance import BOX_BRANCHES, DISTANCE_KM, IS_WITHIN_RADIUS, get_bounding_box
 from muras.events.filters import EventQuery, resolve_time_range
 from muras.events.models import Event
 from muras.events.queries import EVENT_COLUMNS, build_venue_column
@@ -64,7 +65,7 @@ def build_statement(parameter_names: frozenset[str]) -> Select[str]:
     filters = [condition for name, condition in OPTIONAL_FILTERS.items() if name in parameter_names]
     if "last_id" in parameter_names:
         filters += list_cursor_filters(has_location=has_location)
-    return select_as_json(
+    page = (
         select(*EVENT_COLUMNS, build_venue_column(), distance)
         .join_from(Event, Venue)
         .where(
@@ -78,6 +79,9 @@ def build_statement(parameter_names: frozenset[str]) -> Select[str]:
         .order_by(Event.starts_at, *([distance] if has_location else []), Event.id)
         .limit(bindparam("row_limit"))
     )
+    if "radius_km" in parameter_names:
+        return select_as_json(union_all(*map(page.where, BOX_BRANCHES)))
+    return select_as_json(page)
 
 
 def build_parameters(query: EventQuery, now: datetime) -> dict[str, object]:

@@ -27,9 +27,10 @@ class Event(Base):
     __tablename__ = "events"
     __table_args__ = (
         CheckConstraint("ends_at > starts_at", name="ends_after_start"),
-        Index(None, "starts_at", "id", "ends_at"),
+        # The trailing columns let a list's filters skip rows without reading the table.
+        Index(None, "starts_at", "id", "ends_at", "category", "is_free"),
+        Index(None, "venue_id", "starts_at", "ends_at", "category", "is_free"),
         Index("ix_events_duration", text("(ends_at - starts_at)")),
-        Index(None, "venue_id", "starts_at"),
         Index(None, "updated_at", "id"),
     )
 

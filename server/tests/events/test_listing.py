@@ -2,6 +2,7 @@ from datetime import datetime
 
 import pytest
 
+from muras.events.distance import MAX_VENUE_LOOKUPS
 from tests.factories.events import create_event
 from tests.factories.rows import build_text
 from tests.factories.venues import create_venue
@@ -168,6 +169,19 @@ def test_range_of_366_days_is_accepted(list_titles):
 )
 def test_invalid_parameter_is_refused_by_name(client, params, expected):
     assert list_field_errors(client.get("/events", params=params)) == [expected]
+
+
+@pytest.mark.parametrize("venue_count", [MAX_VENUE_LOOKUPS - 1, MAX_VENUE_LOOKUPS])
+def test_radius_selects_the_same_events_among_few_and_many_venues(
+    db, add_event, list_titles, venue_count
+):
+    venues = [create_venue(db, lat=42.88 + index / 10_000) for index in range(venue_count)]
+    add_event("Farther", venue=venues[-1])
+    add_event("Nearer")
+    add_event("Later", "2027-01-17T18:00", venue=venues[0])
+    add_event("In Osh", venue=create_venue(db, lat=40.53, lon=72.8))
+
+    assert list_titles(**BISHKEK, radiusKm=5) == ["Nearer", "Farther", "Later"]
 
 
 def test_page_takes_one_query(client, db, add_event, record_queries):
