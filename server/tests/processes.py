@@ -35,8 +35,14 @@ def is_listening(process, port):
 
 
 @contextmanager
-def run_process(command, environment=None, *, port=None, stdout=subprocess.DEVNULL):
-    process = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment, stdout=stdout)
+def run_process(command, environment=None, *, port=None, output=None):
+    process = subprocess.Popen(
+        command,
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        stdout=output or subprocess.DEVNULL,
+        stderr=output,
+    )
     try:
         if port:
             wait_until(lambda: is_listening(process, port))
@@ -51,9 +57,9 @@ def run_redis(port):
     return run_process(command, port=port)
 
 
-def run_api(port, environment, stdout=subprocess.DEVNULL):
+def run_api(port, environment, output=None):
     command = [*MURAS_COMMAND, "serve", "--port", str(port)]
-    return run_process(command, environment, port=port, stdout=stdout)
+    return run_process(command, environment, port=port, output=output)
 
 
 def run_worker(environment):
