@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { scenario } from './support/scenario';
+import { scrollToElement } from './support/scrolling';
 import { findSeededId } from './support/seed';
 
 const NO_EVENTS = { items: [], nextCursor: null };
@@ -63,6 +64,11 @@ scenario('list-error', async ({ page, app, network, t }) => {
 scenario('list-offline', async ({ page, app, network, t }) => {
   await app.open('/events');
   await waitForEvents(page);
+  await page
+    .getByRole('button', { name: /\d\d:\d\d/ })
+    .nth(2)
+    .locator('img')
+    .waitFor();
   await network.disconnect();
   await app.open('/events');
   await page.getByText(t('events.filters.offline')).waitFor();
@@ -113,9 +119,7 @@ scenario('detail-withdrawn', async ({ page, app, t }) => {
 
 scenario('venue-carousel', async ({ page, app, t }) => {
   await app.open(`/venues/${await findSeededId('venues', OPERA_THEATER)}`);
-  await page
-    .getByRole('heading', { name: t('events.atVenue') })
-    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+  await scrollToElement(page.getByRole('heading', { name: t('events.atVenue') }));
 });
 
 scenario('venue-schedule', async ({ page, app }) => {

@@ -1,5 +1,6 @@
 import { ArticleSection } from '@/api/generated/types.gen';
 import { scenario } from './support/scenario';
+import { scrollToElement } from './support/scrolling';
 import { findSeededId } from './support/seed';
 
 const ARTICLE_QUERIES = {
@@ -43,14 +44,12 @@ for (const [title, query] of Object.entries(ARTICLE_QUERIES)) {
 
 scenario('article-scrolled', async ({ page, app, t }) => {
   await app.open(`/articles/${await findSeededId('articles', ARTICLE_QUERIES.article)}`);
-  await page
-    .getByRole('button', { name: t('photo.position', { position: 2, total: 2 }) })
-    .evaluate(image => image.scrollIntoView({ block: 'center' }));
+  await scrollToElement(
+    page.getByRole('button', { name: t('photo.position', { position: 2, total: 2 }) }),
+  );
 });
 
 scenario('article-region-venues', async ({ page, app, t }) => {
   await app.open(`/articles/${await findSeededId('articles', ARTICLE_QUERIES['article-region'])}`);
-  await page
-    .getByRole('heading', { name: t('heritage.regionVenues') })
-    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+  await scrollToElement(page.getByRole('heading', { name: t('heritage.regionVenues') }));
 });

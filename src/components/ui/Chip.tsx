@@ -19,6 +19,8 @@ interface ChipProps {
   onPress: () => void;
   icon?: LucideIcon;
   iconColor?: ColorName;
+  /** Shows only the icon. A screen reader still announces `label`. */
+  isLabelHidden?: boolean;
   /** Makes the chip one option of a group, announced as a radio button. */
   isSelected?: boolean;
   /** Shows that the filter which the chip opens or toggles is in effect. */
@@ -32,6 +34,7 @@ export function Chip({
   onPress,
   icon,
   iconColor = 'onSurfaceVariant',
+  isLabelHidden,
   isSelected,
   isApplied,
   isToggle,
@@ -42,6 +45,7 @@ export function Chip({
   return (
     <Touchable
       role={isToggle ? 'switch' : choiceRole}
+      aria-label={isLabelHidden ? label : undefined}
       aria-checked={isToggle ? Boolean(isApplied) : isSelected}
       onPress={() => {
         playSelectionHaptic();
@@ -62,9 +66,11 @@ export function Chip({
             color={appearance === APPEARANCES.idle ? iconColor : appearance.color}
           />
         )}
-        <Text variant={isSelected ? 'smallStrong' : 'smallMedium'} color={appearance.color}>
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant={isSelected ? 'smallStrong' : 'smallMedium'} color={appearance.color}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

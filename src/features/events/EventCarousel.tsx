@@ -1,18 +1,19 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { EventSummary } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import type { Day } from '@/i18n/bishkekTime';
 import { useLocalize } from '@/i18n/localize';
 import { sizes } from '@/theme/tokens';
-import { useTranslation } from 'react-i18next';
 import { AdmissionLabel } from './AdmissionLabel';
+import { DistanceLabel } from './DistanceLabel';
 import { useEventFormat } from './eventFormat';
 import { EventLink } from './EventLink';
 import { EventPoster } from './EventPoster';
 import { EventTitle } from './EventTitle';
 
-const CARD_WIDTH = 296;
+const CARD_WIDTH = 304;
 const CARD_GAP = 10;
 
 interface CardProps {
@@ -34,12 +35,15 @@ const Card = memo(function Card({ event, today, width, isVenueHidden }: CardProp
     >
       <EventPoster event={event} className="min-h-18 w-15 self-stretch rounded-tile" />
       <View className="flex-1 gap-0.5">
-        <Text variant="overline" color="accentLight">
-          {formatDates(event, today)}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="overline" color="accentLight" className="flex-1">
+            {formatDates(event, today)}
+          </Text>
+          {!isVenueHidden && <DistanceLabel destination={event.venue} />}
+        </View>
         <EventTitle event={event} variant="heading4" numberOfLines={2} />
         <View className="min-h-6 flex-row items-center gap-2">
-          <Text variant="small" color="onSurfaceMuted" numberOfLines={1} className="flex-1">
+          <Text variant="small" color="onSurfaceMuted" numberOfLines={2} className="flex-1">
             {isVenueHidden ? t(`eventCategories.${event.category}`) : venueName}
           </Text>
           <AdmissionLabel event={event} />

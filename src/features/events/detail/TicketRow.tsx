@@ -3,6 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatWebsite } from '@/components/links/formatWebsite';
 import { openLink } from '@/components/links/openLink';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,7 +19,7 @@ export function TicketRow({ url }: { url: string }): ReactNode {
         </View>
       }
       title={t('events.tickets')}
-      subtitle={new URL(url).hostname}
+      subtitle={formatWebsite(url).split('/')[0]}
       trailing={<Icon icon={ExternalLink} size="compact" color="onSurfaceMuted" />}
       onPress={() => openLink(url)}
     />

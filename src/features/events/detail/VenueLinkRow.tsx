@@ -21,7 +21,7 @@ export function VenueLinkRow({ venue }: { venue: EventVenue }): ReactNode {
         <MediaImage mediaKey={venue.coverKey} size="thumbnail" className="h-12 w-12 rounded-tile" />
       }
       title={name.text}
-      subtitle={joinDetails(address.text, distanceKm !== null && formatDistance(distanceKm))}
+      subtitle={joinDetails(distanceKm !== null && formatDistance(distanceKm), address.text)}
       hasChevron
       onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
     >

@@ -44,6 +44,7 @@ export function FilterChips({ filters, today, onOpenSheet }: FilterChipsProps): 
           icon={CalendarDays}
           iconColor="accent"
           label={hasOtherDates ? formatDayRange(startDay, endDay) : t('events.filters.dates')}
+          isLabelHidden={!hasOtherDates}
           isApplied={hasOtherDates}
           onPress={onOpenSheet}
         />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { showToast } from '@/components/ui/toast';
 import { useRequestLocation } from '@/components/useRequestLocation';
 import { useFormat } from '@/i18n/useFormat';
 import { useCoordinates } from '@/stores/location';
@@ -15,6 +16,11 @@ export function RadiusControl({ value }: { value: number | null }): ReactNode {
   const { formatDistance } = useFormat();
   const requestLocation = useRequestLocation();
   const isDisabled = useCoordinates() === null;
+
+  async function enableLocation(): Promise<void> {
+    if (await requestLocation()) showToast(t('map.location.searching'));
+  }
+
   return (
     <View>
       <SegmentedControl
@@ -35,7 +41,7 @@ export function RadiusControl({ value }: { value: number | null }): ReactNode {
           icon={LocateOff}
           iconColor="warning"
           text={t('events.filters.locationHint')}
-          action={{ label: t('events.filters.allowLocation'), onPress: requestLocation }}
+          action={{ label: t('events.filters.allowLocation'), onPress: enableLocation }}
         />
       )}
     </View>

@@ -8,7 +8,7 @@ export interface DayRange {
   endDay: Day;
 }
 
-export const DATE_PRESETS = ['today', 'tomorrow', 'weekend', 'week', 'month'] as const;
+export const DATE_PRESETS = ['today', 'tomorrow', 'weekend', 'month'] as const;
 
 /** A preset is stored by name, so that it still means the same after midnight. */
 export type DateFilter = (typeof DATE_PRESETS)[number] | DayRange;
@@ -31,8 +31,6 @@ export function resolveDayRange(dates: DateFilter, today: Day): DayRange {
       const sundayOffset = SUNDAY - getISODay(parseISO(today));
       return createRange(today, Math.max(sundayOffset - 1, 0), sundayOffset);
     }
-    case 'week':
-      return createRange(today, 0, 6);
     case 'month':
       return createRange(today, 0, 30);
     default:

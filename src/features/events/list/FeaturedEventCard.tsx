@@ -45,7 +45,7 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
           numberOfLines={3}
         />
         <View className="grow">
-          <Text variant="small" color="onSurfaceVariant" numberOfLines={2}>
+          <Text variant="small" color="onSurfaceVariant" numberOfLines={3}>
             {localize(event.venue.name).text}
           </Text>
           {details ? (

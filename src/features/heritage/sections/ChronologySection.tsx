@@ -50,7 +50,7 @@ function TimelineEntry({ article }: { article: ArticleSummary }): ReactNode {
       <View className="flex-1 pb-5">
         {isIllustrated ? (
           <View className="overflow-hidden rounded-group border border-border bg-surface">
-            <ArticleCover article={article} className="h-27" />
+            <ArticleCover article={article} className="h-32" />
             <ArticleTeaser article={article} className="px-3.5 py-3" />
           </View>
         ) : (

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -45,10 +46,16 @@ function RegionCard({
   return (
     <ArticleLink isCard articleId={article.id} className="grow rounded-group">
       <ArticleCover article={article} className={isNarrow ? 'h-19' : 'h-23'} />
-      <View className="grow justify-between gap-0.5 px-2.5 pb-2.5 pt-2">
+      <View
+        className={clsx(
+          'grow justify-between pb-2.5 pt-2',
+          isNarrow ? 'gap-0.5 px-2.5' : 'flex-row flex-wrap items-baseline gap-x-2 px-3',
+        )}
+      >
         <ContentText
           value={article.title}
           variant={isNarrow ? 'heading4' : 'heading3'}
+          className="max-w-full"
           numberOfLines={3}
         />
         <VenueCount region={article.region} />
