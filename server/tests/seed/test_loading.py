@@ -3,10 +3,10 @@ from datetime import datetime
 
 import pytest
 import time_machine
-from sqlalchemy import func, select
-
 from dev.seed.__main__ import seed_database
 from dev.seed.records import derive_id, derive_venue_id
+from sqlalchemy import func, select
+
 from muras.media.models import MediaSize
 from muras.media.storage import get_file_path
 from muras.orm import Base

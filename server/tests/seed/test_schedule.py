@@ -1,7 +1,6 @@
 from datetime import datetime
 
 import pytest
-
 from dev.seed.schedule import Occurrence, calculate_start
 
 

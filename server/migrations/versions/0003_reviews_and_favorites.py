@@ -1,4 +1,4 @@
-"""Sessions, codes, rate limits, reviews and favorites"""
+"""Reviews, their moderation, and favorites"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -9,27 +9,6 @@ down_revision = "0002"
 
 
 def upgrade() -> None:
-    op.create_table(
-        "email_codes",
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
-        sa.Column("failure_count", sa.Integer(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
-    )
-    op.create_table(
-        "pending_file_deletions",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("key", sa.Text(), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_file_deletions")),
-    )
-    op.create_table(
-        "rate_limit_counters",
-        sa.Column("key", sa.Text(), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
-    )
     op.create_table(
         "deleted_hidden_reviews",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -120,22 +99,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
     op.create_table(
-        "user_sessions",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("is_opened_by_code", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
-    )
-    op.create_index(
-        op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
-    )
-    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
-    op.create_table(
         "review_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("review_id", sa.Uuid(), nullable=False),
@@ -167,12 +130,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("review_reports")
-    op.drop_table("user_sessions")
     op.drop_table("user_blocks")
     op.drop_table("reviews")
     op.drop_table("pending_rating_updates")
     op.drop_table("favorites")
     op.drop_table("deleted_hidden_reviews")
-    op.drop_table("rate_limit_counters")
-    op.drop_table("pending_file_deletions")
-    op.drop_table("email_codes")
