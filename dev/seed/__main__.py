@@ -10,16 +10,16 @@ from dev.seed.images import ImageLoader
 from dev.seed.reviews import add_reviews
 from dev.seed.tours import add_tours
 from dev.seed.venues import add_venues
-from muras.accounts.commands import begin_transaction
+from muras.clock import get_current_time
+from muras.command_transaction import begin_transaction
 from muras.errors import ApplicationError, StartupError
-from muras.orm import get_current_time
 from muras.settings import Settings, load_settings
 
 
 async def seed_database() -> None:
     settings = load_settings(Settings)
     now = get_current_time()
-    async with begin_transaction() as session:
+    async with begin_transaction(settings) as session:
         images = ImageLoader(session, settings.media_directory)
         await add_venues(session, images)
         await add_tours(session, images)

@@ -4,7 +4,7 @@ from calendar import SATURDAY
 from datetime import datetime, time, timedelta
 from typing import Literal
 
-from muras.events.filters import BISHKEK_TIME_ZONE
+from muras.clock import BISHKEK_TIME_ZONE
 from muras.events.models import EventStatus
 from muras.schemas import Schema
 

@@ -1,7 +1,7 @@
 """The declarative base and the column types that models have in common."""
 
 import enum
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -9,9 +9,7 @@ from sqlalchemy import DateTime, Double, Enum, MetaData, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
-
-def get_current_time() -> datetime:
-    return datetime.now(UTC)
+from muras.clock import get_current_time
 
 
 def list_enum_values(enum_type: type[enum.Enum]) -> list[str]:

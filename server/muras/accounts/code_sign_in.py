@@ -13,8 +13,8 @@ from muras.accounts.schemas import (
 from muras.accounts.sessions import create_session_token, revoke_user_sessions
 from muras.accounts.tokens import TokenKind, decode_token, encode_token
 from muras.accounts.users import add_user, lock_user_by_email
+from muras.clock import get_current_time
 from muras.errors import ApplicationError, ErrorCode
-from muras.orm import get_current_time
 from muras.settings import Settings
 
 SIGNUP_TOKEN_LIFETIME = timedelta(minutes=30)

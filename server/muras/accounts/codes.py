@@ -12,8 +12,8 @@ from muras.accounts.mail import send_mail
 from muras.accounts.models import EmailCode
 from muras.accounts.schemas import CodeRequest, CodeVerification
 from muras.accounts.users import find_user
+from muras.clock import get_current_time
 from muras.errors import ApplicationError, ErrorCode
-from muras.orm import get_current_time
 from muras.rate_limits.limits import CODE_FAILURES, CODE_REQUESTS, CODE_RESENDS
 from muras.rate_limits.service import limit_failures, limit_successes
 from muras.schemas import Language

@@ -2,22 +2,18 @@
 
 import asyncio
 import sys
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Annotated
 
 import typer
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import Role, User
 from muras.accounts.passwords import hash_password
 from muras.accounts.schemas import DisplayName, Email, NewPassword
 from muras.accounts.users import add_user, find_user, set_role
-from muras.database import open_database
+from muras.clock import get_current_time
+from muras.command_transaction import begin_transaction
 from muras.errors import StartupError
-from muras.migration import check_database
-from muras.orm import get_current_time
 from muras.schemas import Language
 from muras.settings import DatabaseSettings, load_settings
 
@@ -49,7 +45,7 @@ def set_account_role(
 
 
 async def save_editor(editor: User, *, password_stdin: bool) -> None:
-    async with begin_transaction() as session:
+    async with begin_transaction(load_settings(DatabaseSettings)) as session:
         if await find_user(session, editor.email):
             await set_role(session, editor.email, Role.EDITOR)
             message = f"{editor.email} is now an editor, with the same name and password"
@@ -61,17 +57,9 @@ async def save_editor(editor: User, *, password_stdin: bool) -> None:
 
 
 async def save_role(email: str, role: Role) -> None:
-    async with begin_transaction() as session:
+    async with begin_transaction(load_settings(DatabaseSettings)) as session:
         await set_role(session, email, role)
     typer.echo(f"{email} now has the role {role}")
-
-
-@asynccontextmanager
-async def begin_transaction() -> AsyncIterator[AsyncSession]:
-    settings = load_settings(DatabaseSettings)
-    check_database(settings.database_url)
-    async with open_database(settings) as database, database.session_factory.begin() as session:
-        yield session
 
 
 def read_password(*, from_stdin: bool) -> str:

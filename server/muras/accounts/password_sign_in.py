@@ -13,8 +13,8 @@ from muras.accounts.sessions import (
     revoke_user_sessions,
 )
 from muras.accounts.users import add_user, find_user, lock_user, lock_user_by_email
+from muras.clock import get_current_time
 from muras.errors import ApplicationError, ErrorCode, FieldErrorCode, InvalidFieldError
-from muras.orm import get_current_time
 from muras.rate_limits.limits import PASSWORD_FAILURES
 from muras.rate_limits.service import limit_failures, reset_attempts
 from muras.settings import Settings

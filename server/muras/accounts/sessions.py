@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from muras.accounts.models import Role, User, UserSession
 from muras.accounts.tokens import TokenKind, decode_token, encode_token
+from muras.clock import get_current_time
 from muras.errors import ApplicationError, ErrorCode
-from muras.orm import get_current_time
 from muras.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=180)

@@ -2,7 +2,7 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import EmailCode, UserSession
-from muras.orm import get_current_time
+from muras.clock import get_current_time
 
 
 async def delete_expired_credentials(session: AsyncSession) -> None:

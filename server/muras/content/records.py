@@ -5,12 +5,12 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from muras.clock import get_current_time
 from muras.content.inputs import ContentInput
 from muras.content.kinds import ContentKind, ContentRecord, RecordT
 from muras.content.models import AuditAction, AuditEntry
 from muras.content.search_words import build_search_text
 from muras.errors import ApplicationError, ErrorCode
-from muras.orm import get_current_time
 
 ACTIONS_BY_NEW_STATUS = {
     "published": AuditAction.PUBLISHED,

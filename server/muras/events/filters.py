@@ -3,17 +3,16 @@
 from datetime import date, datetime, time, timedelta
 from typing import NamedTuple, Self
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from pydantic import Field, model_validator
 
+from muras.clock import BISHKEK_TIME_ZONE
 from muras.errors import FieldErrorCode, InvalidFieldError
 from muras.events.models import EventCategory
 from muras.field_errors import create_rule_error
 from muras.paging import PageQuery
 from muras.schemas import MAX_YEAR, Day
 
-BISHKEK_TIME_ZONE = ZoneInfo("Asia/Bishkek")
 DEFAULT_RANGE_DAYS = 30
 MAX_RANGE_DAYS = 366
 

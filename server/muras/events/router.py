@@ -2,12 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from muras.clock import get_current_time
 from muras.database import ReadConnection
 from muras.events import listing
 from muras.events.filters import EventQuery
 from muras.events.queries import fetch_event
 from muras.events.schemas import Event, EventPage
-from muras.orm import get_current_time
 from muras.parameters import PathId
 
 router = APIRouter(prefix="/events", tags=["events"])

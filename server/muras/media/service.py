@@ -2,7 +2,6 @@ import asyncio
 import secrets
 from collections.abc import Mapping
 from concurrent.futures import ThreadPoolExecutor
-from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
@@ -21,10 +20,6 @@ from muras.rate_limits.service import count_attempt
 
 # Decoding the largest allowed image takes hundreds of megabytes, so only one runs at a time.
 executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
-
-
-async def process_image(content: bytes, image_type: ImageType) -> Renditions:
-    return await process_file(BytesIO(content), image_type)
 
 
 async def process_file(file: BinaryIO, image_type: ImageType) -> Renditions:

@@ -4,10 +4,10 @@ from pathlib import Path
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from muras.clock import get_current_time
 from muras.media.models import Media, PendingFileDeletion
 from muras.media.references import delete_unreferenced_media
 from muras.media.storage import delete_files
-from muras.orm import get_current_time
 
 UNREFERENCED_UPLOAD_LIFETIME = timedelta(hours=24)
 # The PostgreSQL advisory lock that a backup holds while it copies files.

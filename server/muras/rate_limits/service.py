@@ -9,8 +9,8 @@ from sqlalchemy import case, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from muras.clock import get_current_time
 from muras.errors import ApplicationError, ErrorCode, ErrorDetails
-from muras.orm import get_current_time
 from muras.rate_limits.limits import RateLimit
 from muras.rate_limits.models import RateLimitCounter
 

@@ -1,7 +1,7 @@
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from muras.orm import get_current_time
+from muras.clock import get_current_time
 from muras.rate_limits.models import RateLimitCounter
 
 

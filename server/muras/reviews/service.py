@@ -8,12 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import User
 from muras.accounts.users import check_not_suspended, lock_user
+from muras.clock import get_current_time
 from muras.content.inputs import list_indexed_keys
 from muras.errors import ApplicationError, ErrorCode, ErrorDetails, NotFoundError
 from muras.media.models import ImageType, Media
 from muras.media.references import delete_unreferenced_media
 from muras.media.service import validate_media_keys
-from muras.orm import get_current_time
 from muras.rate_limits.limits import REVIEW_WRITES
 from muras.rate_limits.service import count_attempt
 from muras.reviews import schemas

@@ -1,18 +1,15 @@
 import asyncio
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager
+from collections.abc import Iterator
 from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.body_limit import MAX_UPLOAD_BYTES
-from muras.database import open_database
+from muras.command_transaction import begin_transaction
 from muras.errors import StartupError
-from muras.migration import check_database
 from muras.realtime.publisher import run_publisher
-from muras.settings import Settings, load_settings
+from muras.settings import DatabaseSettings, Settings, load_settings
 from muras.spreadsheets.exporting import create_template, export_records
 from muras.spreadsheets.importing.service import import_records
 from muras.spreadsheets.schemas import ImportReport, SpreadsheetFormat, SpreadsheetKind
@@ -31,7 +28,8 @@ def import_spreadsheet(
         content = stream.read(MAX_UPLOAD_BYTES + 1)
 
     async def run_import() -> ImportReport:
-        async with open_transaction() as session:
+        settings = load_settings(Settings)
+        async with run_publisher(settings.redis_url), begin_transaction(settings) as session:
             return await import_records(
                 session,
                 kind,
@@ -59,7 +57,7 @@ def export_spreadsheet(
         raise StartupError(f"The file name must end in .xlsx or .csv: {file}") from error
 
     async def run_export() -> bytes:
-        async with open_transaction() as session:
+        async with begin_transaction(load_settings(DatabaseSettings)) as session:
             create_file = create_template if template else export_records
             return await create_file(session, kind, file_format)
 
@@ -68,18 +66,6 @@ def export_spreadsheet(
         file.write_bytes(content)
     except OSError as error:
         raise StartupError(f"Cannot write {file}: {error.strerror}") from error
-
-
-@asynccontextmanager
-async def open_transaction() -> AsyncIterator[AsyncSession]:
-    settings = load_settings(Settings)
-    check_database(settings.database_url)
-    async with (
-        open_database(settings) as database,
-        run_publisher(settings.redis_url),
-        database.session_factory.begin() as session,
-    ):
-        yield session
 
 
 def format_report(report: ImportReport) -> Iterator[str]:

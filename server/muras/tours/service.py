@@ -18,11 +18,9 @@ async def check_venue_has_no_tour(session: AsyncSession, venue_id: UUID) -> None
         raise ApplicationError(ErrorCode.TOUR_EXISTS, f"Venue {venue_id} has the tour {tour_id}")
 
 
-async def create_tour(
-    session: AsyncSession, data: TourCreate, editor_id: UUID | None, tour_id: UUID | None = None
-) -> Tour:
+async def create_tour(session: AsyncSession, data: TourCreate, editor_id: UUID | None) -> Tour:
     await check_venue_has_no_tour(session, data.venue_id)
-    return await create_record(session, TOURS, data, editor_id, tour_id)
+    return await create_record(session, TOURS, data, editor_id)
 
 
 async def update_tour(

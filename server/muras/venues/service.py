@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from muras.clock import get_current_time
 from muras.content.kinds import VENUES
 from muras.content.models import ContentStatus
 from muras.content.saving import lock_record, update_record
 from muras.errors import AffectedEvent, ApplicationError, ErrorCode, ErrorDetails
 from muras.events.models import Event, EventStatus
-from muras.orm import get_current_time
 from muras.venues.editor_schemas import VenueCreate, VenueUpdate
 from muras.venues.models import Venue
 

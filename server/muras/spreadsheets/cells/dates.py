@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from datetime import date, datetime, time, timedelta
 from typing import Literal
 
-from muras.events.filters import BISHKEK_TIME_ZONE
+from muras.clock import BISHKEK_TIME_ZONE
 from muras.spreadsheets.cells.text import fold_text
 from muras.spreadsheets.errors import CellError
 from muras.spreadsheets.schemas import ImportErrorCode

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from datetime import datetime
 
-from muras.events.filters import BISHKEK_TIME_ZONE
+from muras.clock import BISHKEK_TIME_ZONE
 from muras.spreadsheets.errors import CellError
 from muras.spreadsheets.schemas import ImportErrorCode
 
