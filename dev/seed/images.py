@@ -40,7 +40,7 @@ class ImageLoader:
                 owner_id=owner_id,
             )
         elif not self.has_files(key):
-            # The database outlives a checkout, whose media directory starts empty.
+            # A new checkout can reuse a database, but its media directory starts empty.
             await write_files(self.media_directory, key, self.encode_image(file_name, image_type))
         return key
 

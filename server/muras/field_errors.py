@@ -21,7 +21,7 @@ CODES_BY_PYDANTIC_TYPE = {
 
 
 def create_rule_error(field: str, code: FieldErrorCode, message: str) -> PydanticCustomError:
-    """Return the error with which a model validator blames `field`, a path inside its model."""
+    """Return the error that a model validator raises for `field`, a path inside its model."""
     return PydanticCustomError(code.value, "{message}", {"field": field, "message": message})
 
 

@@ -21,7 +21,7 @@ def get_celery_app(redis_url: str) -> Celery:
 
 
 def enqueue_pending_work(redis_url: str) -> None:
-    """Wake the worker. If Redis is down, the scheduler finds the work in PostgreSQL later."""
+    """Notify the worker. If Redis is down, the scheduler finds the work in PostgreSQL later."""
     app = get_celery_app(redis_url)
     try:
         with app.connection_for_write(transport_options=PRODUCER_OPTIONS) as connection:

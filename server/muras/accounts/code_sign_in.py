@@ -21,13 +21,13 @@ SIGNUP_TOKEN_LIFETIME = timedelta(minutes=30)
 
 
 async def verify_code(
-    session: AsyncSession, settings: Settings, entry: CodeVerification
+    session: AsyncSession, settings: Settings, verification: CodeVerification
 ) -> CodeVerificationResult:
-    await consume_code(session, settings, entry)
-    user = await lock_user_by_email(session, entry.email)
+    await consume_code(session, settings, verification)
+    user = await lock_user_by_email(session, verification.email)
     if user is None:
         expires_at = get_current_time() + SIGNUP_TOKEN_LIFETIME
-        signup_token = encode_token(settings, TokenKind.SIGNUP, entry.email, expires_at)
+        signup_token = encode_token(settings, TokenKind.SIGNUP, verification.email, expires_at)
         return CodeVerificationResult(signup_token=signup_token)
 
     is_first_verification = user.email_verified_at is None

@@ -52,14 +52,16 @@ async def send_code(
     )
 
 
-async def consume_code(session: AsyncSession, settings: Settings, entry: CodeVerification) -> None:
-    """Delete the address's code if `entry` matches it, or raise `invalid_code`."""
+async def consume_code(
+    session: AsyncSession, settings: Settings, verification: CodeVerification
+) -> None:
+    """Delete the address's code if `verification` matches it, or raise `invalid_code`."""
     error = ApplicationError(ErrorCode.INVALID_CODE, "code is wrong, expired or already used")
-    async with limit_failures(session, CODE_FAILURES, entry.email):
-        stored_code = await session.get(EmailCode, entry.email, with_for_update=True)
+    async with limit_failures(session, CODE_FAILURES, verification.email):
+        stored_code = await session.get(EmailCode, verification.email, with_for_update=True)
         if stored_code is None or not is_code_usable(stored_code):
             raise error
-        entered_hash = hash_code(settings, entry.email, entry.code)
+        entered_hash = hash_code(settings, verification.email, verification.code)
         if not hmac.compare_digest(stored_code.code_hash, entered_hash):
             stored_code.failure_count += 1
             await session.commit()

@@ -37,7 +37,7 @@ async def delete_account(session: AsyncSession, email: str) -> bool:
 
 
 async def delete_account_by_code(
-    session: AsyncSession, settings: Settings, entry: CodeVerification
+    session: AsyncSession, settings: Settings, verification: CodeVerification
 ) -> bool:
-    await consume_code(session, settings, entry)
-    return await delete_account(session, entry.email)
+    await consume_code(session, settings, verification)
+    return await delete_account(session, verification.email)

@@ -48,7 +48,7 @@ async def get_current_editor(user: CurrentUser) -> User:
 CurrentEditor = Annotated[User, Depends(get_current_editor)]
 
 
-async def get_optional_user(request: Request, connection: ReadConnection) -> Viewer | None:
+async def get_optional_viewer(request: Request, connection: ReadConnection) -> Viewer | None:
     """A stale token reads as a guest, so that it never blocks a public screen."""
     # As a dependency, the scheme would make OpenAPI describe a public route as protected.
     bearer = await bearer_scheme(request)
@@ -57,4 +57,4 @@ async def get_optional_user(request: Request, connection: ReadConnection) -> Vie
     return await find_viewer(connection, await get_settings(request), bearer.credentials)
 
 
-OptionalUser = Annotated[Viewer | None, Depends(get_optional_user)]
+OptionalViewer = Annotated[Viewer | None, Depends(get_optional_viewer)]

@@ -4,7 +4,7 @@ from muras.accounts import password_sign_in
 from muras.accounts.deletion import delete_account
 from muras.accounts.dependencies import CurrentAuthentication, CurrentUser
 from muras.accounts.schemas import PasswordUpdate, User, UserStatistics, UserUpdate
-from muras.accounts.statistics import get_statistics
+from muras.accounts.statistics import fetch_statistics
 from muras.accounts.users import update_user
 from muras.database import DatabaseSession
 from muras.settings import CurrentSettings
@@ -19,8 +19,8 @@ async def get_me(user: CurrentUser) -> User:
 
 
 @router.patch("")
-async def update_me(body: UserUpdate, user: CurrentUser, session: DatabaseSession) -> User:
-    await update_user(session, user, body)
+async def update_me(data: UserUpdate, user: CurrentUser, session: DatabaseSession) -> User:
+    await update_user(session, user, data)
     return User.model_validate(user)
 
 
@@ -35,12 +35,12 @@ async def delete_me(
 
 @router.get("/statistics")
 async def get_my_statistics(user: CurrentUser, session: DatabaseSession) -> UserStatistics:
-    return await get_statistics(session, user)
+    return await fetch_statistics(session, user)
 
 
 @router.put("/password", status_code=204)
 async def set_password(
-    body: PasswordUpdate, authentication: CurrentAuthentication, session: DatabaseSession
+    data: PasswordUpdate, authentication: CurrentAuthentication, session: DatabaseSession
 ) -> None:
     """Revoke the other sessions. For 15 minutes after a code, `currentPassword` is optional."""
-    await password_sign_in.set_password(session, authentication, body)
+    await password_sign_in.set_password(session, authentication, data)

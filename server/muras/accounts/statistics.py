@@ -9,7 +9,7 @@ from muras.venues.models import Venue
 from muras.venues.references import IS_LISTED_VENUE
 
 
-async def get_statistics(session: AsyncSession, user: User) -> UserStatistics:
+async def fetch_statistics(session: AsyncSession, user: User) -> UserStatistics:
     favorites = select(func.count()).join_from(Favorite, Venue)
     result = await session.execute(
         select(

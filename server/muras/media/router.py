@@ -4,7 +4,7 @@ import aiofiles.os
 from fastapi import APIRouter, Depends, Form, UploadFile
 from fastapi.responses import StreamingResponse
 
-from muras.accounts.dependencies import CurrentUser, OptionalUser
+from muras.accounts.dependencies import CurrentUser, OptionalViewer
 from muras.body_limit import MAX_UPLOAD_BYTES
 from muras.database import DatabaseSession, ReadConnection
 from muras.errors import ApplicationError, ErrorCode, NotFoundError
@@ -13,7 +13,7 @@ from muras.media.models import ImageType, MediaSize
 from muras.media.schemas import UploadedMedia
 from muras.media.service import upload_image
 from muras.media.storage import get_file_path, stream_file
-from muras.rate_limits.dependencies import limit_client_address
+from muras.rate_limits.dependencies import limit_client_ip
 from muras.schemas import MediaKey
 from muras.settings import CurrentSettings
 
@@ -27,7 +27,7 @@ JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}
 @router.get("/{key}", response_class=StreamingResponse, responses={200: {"content": JPEG_CONTENT}})
 async def get_media(
     key: MediaKey,
-    viewer: OptionalUser,
+    viewer: OptionalViewer,
     connection: ReadConnection,
     settings: CurrentSettings,
     size: MediaSize = MediaSize.FULL,
@@ -47,7 +47,7 @@ async def get_media(
     return StreamingResponse(stream_file(path), headers=headers, media_type="image/jpeg")
 
 
-@router.post("", status_code=201, dependencies=[Depends(limit_client_address)])
+@router.post("", status_code=201, dependencies=[Depends(limit_client_ip)])
 async def upload_media(
     file: UploadFile,
     user: CurrentUser,

@@ -14,7 +14,7 @@ from muras.database import DatabaseSession
 from muras.error_handling import STATUS_CODES
 from muras.errors import ApplicationError, ErrorCode
 from muras.pages.rendering import PageRenderer, choose_language
-from muras.rate_limits.dependencies import limit_client_address
+from muras.rate_limits.dependencies import limit_client_ip
 from muras.schemas import Language
 from muras.settings import CurrentSettings
 from muras.task_queue import enqueue_pending_work
@@ -68,7 +68,7 @@ async def request_deletion_code(
 ) -> HTMLResponse:
     try:
         code_request = CodeRequest(email=email, language=renderer.language)
-        await limit_client_address(request, session, settings)
+        await limit_client_ip(request, session, settings)
         await send_code(session, settings, code_request, CodePurpose.ACCOUNT_DELETION)
     except ValidationError:
         return render_deletion_step(renderer, "email", email, ErrorCode.INVALID_INPUT)
@@ -88,9 +88,9 @@ async def confirm_deletion(
     code: FormText = "",
 ) -> HTMLResponse:
     try:
-        entry = CodeVerification(email=email, code=code)
-        await limit_client_address(request, session, settings)
-        is_deleted = await delete_account_by_code(session, settings, entry)
+        verification = CodeVerification(email=email, code=code)
+        await limit_client_ip(request, session, settings)
+        is_deleted = await delete_account_by_code(session, settings, verification)
     except ValidationError:
         return render_deletion_step(renderer, "code", email, ErrorCode.INVALID_CODE)
     except ApplicationError as error:

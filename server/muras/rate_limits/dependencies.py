@@ -21,7 +21,7 @@ def get_client_network(host: str) -> str:
     return host
 
 
-async def limit_client_address(
+async def limit_client_ip(
     request: Request, session: DatabaseSession, settings: CurrentSettings
 ) -> None:
     """Limit the requests from one IP address to this path.

@@ -9,7 +9,7 @@ from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session, SessionTransaction
 
-_SESSION_KEY = "announced_changes"
+SESSION_KEY = "announced_changes"
 
 
 class EntityType(StrEnum):
@@ -36,15 +36,15 @@ def announce_change(session: AsyncSession, entity_type: EntityType, entity_id: U
 
     The socket is anonymous, so announce only what a guest can see, never a draft.
     """
-    session.info.setdefault(_SESSION_KEY, []).append(Change(entity_type, entity_id))
+    session.info.setdefault(SESSION_KEY, []).append(Change(entity_type, entity_id))
 
 
 def get_changes(session: Session) -> list[Change]:
-    changes: list[Change] = session.info.get(_SESSION_KEY, [])
+    changes: list[Change] = session.info.get(SESSION_KEY, [])
     return changes
 
 
 @event.listens_for(Session, "after_transaction_end")
-def _discard_changes(session: Session, transaction: SessionTransaction) -> None:
+def discard_changes(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
-        session.info.pop(_SESSION_KEY, None)
+        session.info.pop(SESSION_KEY, None)

@@ -35,7 +35,7 @@ async def run_publisher(redis_url: str) -> AsyncIterator[None]:
 
     event.listen(Session, "after_commit", enqueue_changes)
     async with create_redis_client(redis_url) as redis:
-        publishing = asyncio.create_task(_publish_until_closed(redis, queue))
+        publishing = asyncio.create_task(publish_until_closed(redis, queue))
         try:
             yield
         finally:
@@ -45,10 +45,10 @@ async def run_publisher(redis_url: str) -> AsyncIterator[None]:
                 await asyncio.wait_for(publishing, REDIS_TIMEOUT_SECONDS)
 
 
-async def _publish_until_closed(redis: Redis, queue: MessageQueue) -> None:
+async def publish_until_closed(redis: Redis, queue: MessageQueue) -> None:
     while messages := await queue.get_batch():
         try:
-            await _publish_messages(redis, messages)
+            await publish_messages(redis, messages)
         except RedisError as error:
             logger.warning("change_publish_failed", message_count=len(messages), error=str(error))
             if queue.is_closed:
@@ -58,7 +58,7 @@ async def _publish_until_closed(redis: Redis, queue: MessageQueue) -> None:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-async def _publish_messages(redis: Redis, messages: list[str]) -> None:
+async def publish_messages(redis: Redis, messages: list[str]) -> None:
     async with redis.pipeline(transaction=False) as pipeline:
         for message in messages:
             pipeline.publish(get_channel_name(redis), message)

@@ -20,7 +20,7 @@ async def run_subscriber(redis_url: str, broadcaster: Broadcaster) -> AsyncItera
     """Enter once the first attempt to subscribe has succeeded or failed."""
     attempt_finished = asyncio.Event()
     async with create_redis_client(redis_url) as redis:
-        forwarding = asyncio.create_task(_forward_forever(redis, broadcaster, attempt_finished))
+        forwarding = asyncio.create_task(forward_forever(redis, broadcaster, attempt_finished))
         try:
             await attempt_finished.wait()
             yield
@@ -29,7 +29,7 @@ async def run_subscriber(redis_url: str, broadcaster: Broadcaster) -> AsyncItera
             await asyncio.wait([forwarding])
 
 
-async def _forward_forever(
+async def forward_forever(
     redis: Redis, broadcaster: Broadcaster, attempt_finished: asyncio.Event
 ) -> None:
     is_outage_logged = False
@@ -41,7 +41,7 @@ async def _forward_forever(
                     if message["type"] == "message":
                         broadcaster.broadcast(message["data"])
                     elif message["type"] == "subscribe":
-                        _request_full_refetch(broadcaster)
+                        request_full_refetch(broadcaster)
                         is_outage_logged = False
                         attempt_finished.set()
         except RedisError as error:
@@ -52,7 +52,7 @@ async def _forward_forever(
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-def _request_full_refetch(broadcaster: Broadcaster) -> None:
+def request_full_refetch(broadcaster: Broadcaster) -> None:
     """Pub/Sub keeps no history, so anything may have changed while the subscription was down."""
     for entity_type in EntityType:
         broadcaster.broadcast(Change(entity_type, None).to_json())

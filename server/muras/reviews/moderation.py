@@ -15,7 +15,7 @@ from muras.reviews.models import (
     ReviewReport,
     ReviewStatus,
 )
-from muras.reviews.queries import SELECT_REVIEWS_BY_DATE, get_review
+from muras.reviews.queries import SELECT_REVIEWS_BY_DATE, fetch_review
 from muras.reviews.ratings import update_rating
 from muras.reviews.reports import IS_OPEN_REPORT
 from muras.reviews.schemas import ModerationQueue
@@ -76,7 +76,7 @@ async def hide_review(session: AsyncSession, review_id: UUID) -> schemas.Review:
     review = await lock_review(session, review_id)
     review.status = ReviewStatus.HIDDEN
     await update_rating(session, review.venue_id)
-    return await get_review(session, review_id)
+    return await fetch_review(session, review_id)
 
 
 async def restore_review(session: AsyncSession, review_id: UUID) -> schemas.Review:
@@ -89,4 +89,4 @@ async def restore_review(session: AsyncSession, review_id: UUID) -> schemas.Revi
         delete(DeletedHiddenReview).filter_by(user_id=review.user_id, venue_id=review.venue_id)
     )
     await update_rating(session, review.venue_id)
-    return await get_review(session, review_id)
+    return await fetch_review(session, review_id)

@@ -37,7 +37,7 @@ SELECT_OWN_REVIEWS = SELECT_REVIEWS_BY_DATE.add_columns(
 ).where(Review.user_id == bindparam("user_id"), IS_LISTED_VENUE)
 
 
-async def get_review(session: AsyncSession, review_id: UUID) -> schemas.Review:
+async def fetch_review(session: AsyncSession, review_id: UUID) -> schemas.Review:
     result = await session.execute(SELECT_REVIEWS.where(Review.id == review_id))
     return schemas.Review.model_validate(result.one())
 

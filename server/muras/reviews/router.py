@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
 
-from muras.accounts.dependencies import CurrentUser, OptionalUser
+from muras.accounts.dependencies import CurrentUser, OptionalViewer
 from muras.database import DatabaseSession, ReadConnection
 from muras.paging import PageQuery
 from muras.parameters import PathId
@@ -28,7 +28,7 @@ BlockedUserId = Annotated[UUID, Path(alias="userId")]
 async def list_venue_reviews(
     venue_id: PathId,
     query: Annotated[PageQuery, Query()],
-    viewer: OptionalUser,
+    viewer: OptionalViewer,
     connection: ReadConnection,
 ) -> ReviewPage:
     """Newest first. With a valid token, the authors whom the user blocked are left out."""
@@ -37,17 +37,17 @@ async def list_venue_reviews(
 
 @router.post("/venues/{id}/reviews", status_code=201)
 async def create_review(
-    venue_id: PathId, body: ReviewInput, user: CurrentUser, session: DatabaseSession
+    venue_id: PathId, data: ReviewInput, user: CurrentUser, session: DatabaseSession
 ) -> Review:
     """A second review of one venue answers 409 with the first one's id."""
-    return await service.create_review(session, user, venue_id, body)
+    return await service.create_review(session, user, venue_id, data)
 
 
 @router.put("/reviews/{id}")
 async def update_review(
-    review_id: PathId, body: ReviewInput, user: CurrentUser, session: DatabaseSession
+    review_id: PathId, data: ReviewInput, user: CurrentUser, session: DatabaseSession
 ) -> Review:
-    return await service.update_review(session, user, review_id, body)
+    return await service.update_review(session, user, review_id, data)
 
 
 @router.delete("/reviews/{id}", status_code=204)
@@ -57,10 +57,10 @@ async def delete_review(review_id: PathId, user: CurrentUser, session: DatabaseS
 
 @router.post("/reviews/{id}/reports", status_code=201)
 async def report_review(
-    review_id: PathId, body: ReviewReportCreate, user: CurrentUser, session: DatabaseSession
+    review_id: PathId, data: ReviewReportCreate, user: CurrentUser, session: DatabaseSession
 ) -> ReviewReport:
     """A repeated report changes nothing, and answers with the first one."""
-    report = await reports.report_review(session, user, review_id, body.reason)
+    report = await reports.report_review(session, user, review_id, data.reason)
     return ReviewReport.model_validate(report)
 
 

@@ -18,7 +18,7 @@ from muras.rate_limits.limits import REVIEW_WRITES
 from muras.rate_limits.service import count_attempt
 from muras.reviews import schemas
 from muras.reviews.models import DeletedHiddenReview, Review, ReviewStatus
-from muras.reviews.queries import get_review
+from muras.reviews.queries import fetch_review
 from muras.reviews.ratings import update_rating
 from muras.venues.references import check_venue_published
 
@@ -43,7 +43,7 @@ async def create_review(
         review.status = ReviewStatus.REPORTED
     session.add(review)
     await update_rating(session, venue_id)
-    return await get_review(session, review.id)
+    return await fetch_review(session, review.id)
 
 
 async def update_review(
@@ -58,7 +58,7 @@ async def update_review(
         review.edited_at = get_current_time()
         await delete_photos(session, removed_keys)
         await update_rating_unless_hidden(session, review)
-    return await get_review(session, review.id)
+    return await fetch_review(session, review.id)
 
 
 async def delete_review(session: AsyncSession, user: User, review_id: UUID) -> None:

@@ -16,7 +16,7 @@ async def export_records(
 ) -> bytes:
     layout = await load_layout(session, kind)
     records = await fetch_columns(session, layout, layout.columns)
-    return await asyncio.to_thread(_write_file, kind, layout, records, file_format)
+    return await asyncio.to_thread(write_file, kind, layout, records, file_format)
 
 
 async def create_template(
@@ -24,10 +24,10 @@ async def create_template(
 ) -> bytes:
     """Return the header alone: an example row would be imported by whoever forgot to delete it."""
     layout = await load_layout(session, kind)
-    return await asyncio.to_thread(_write_file, kind, layout, [], file_format)
+    return await asyncio.to_thread(write_file, kind, layout, [], file_format)
 
 
-def _write_file(
+def write_file(
     kind: SpreadsheetKind,
     layout: Layout,
     records: Sequence[dict[str, Any]],

@@ -22,7 +22,7 @@ from muras.spreadsheets.columns import (
     create_localized_columns,
 )
 from muras.spreadsheets.schemas import SpreadsheetKind
-from muras.spreadsheets.venue_directory import VenueDirectory
+from muras.spreadsheets.venue_resolver import VenueResolver
 from muras.venues.editor_schemas import VenueCreate
 from muras.venues.models import Venue
 
@@ -85,7 +85,7 @@ def complete_price(fields: dict[str, Any]) -> dict[str, Any]:
     return {**fields, "is_free": is_free, "price_kgs": None if is_free and price == 0 else price}
 
 
-def create_event_layout(venues: VenueDirectory) -> Layout:
+def create_event_layout(venues: VenueResolver) -> Layout:
     return Layout(
         kind=EVENTS,
         schema=EventCreate,
@@ -118,4 +118,4 @@ async def load_layout(session: AsyncSession, kind: SpreadsheetKind) -> Layout:
     if kind is SpreadsheetKind.VENUES:
         return VENUE_LAYOUT
     venues = await session.execute(select(Venue.id, Venue.name))
-    return create_event_layout(VenueDirectory({venue.id: venue.name for venue in venues}))
+    return create_event_layout(VenueResolver({venue.id: venue.name for venue in venues}))

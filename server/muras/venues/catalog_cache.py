@@ -23,24 +23,24 @@ class CatalogCache:
     """Keeps one catalog, and never returns it after any process has committed a change.
 
     Every caller waits for a read of the revision that began after its call. Callers that wait
-    together share that read, so a crowd costs a few queries.
+    together share that read, so concurrent requests cost a few queries.
     """
 
     def __init__(self, engine: AsyncEngine) -> None:
         self._engine = engine
         self._lock = asyncio.Lock()
-        self._clock = count()
-        self._refreshed_at = -1
+        self._sequence = count()
+        self._refresh_number = -1
         self._catalog: Catalog | None = None
 
     async def get_catalog(self) -> Catalog:
-        requested_at = next(self._clock)
+        call_number = next(self._sequence)
         try:
             async with asyncio.timeout(POOL_TIMEOUT_SECONDS), self._lock:
-                if self._catalog is None or self._refreshed_at < requested_at:
-                    started_at = next(self._clock)
+                if self._catalog is None or self._refresh_number < call_number:
+                    read_number = next(self._sequence)
                     self._catalog = await self._load_catalog()
-                    self._refreshed_at = started_at
+                    self._refresh_number = read_number
                 return self._catalog
         except TimeoutError:
             message = f"The catalog was not read within {POOL_TIMEOUT_SECONDS} seconds"

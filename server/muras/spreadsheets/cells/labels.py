@@ -1,4 +1,4 @@
-"""Codes with the Russian, Kyrgyz and English labels that a cell may hold in their place."""
+"""Codes with the Russian, Kyrgyz and English labels that a cell may hold instead."""
 
 from collections.abc import Mapping, Sequence
 
@@ -7,20 +7,20 @@ from muras.spreadsheets.errors import CellError
 from muras.spreadsheets.schemas import ImportErrorCode
 
 # A Russian keyboard has no Kyrgyz letters.
-_RUSSIAN_SPELLING = str.maketrans("ңөүё", "ноуе")
+RUSSIAN_SPELLING = str.maketrans("ңөүё", "ноуе")
 
 
 class Vocabulary:
     def __init__(self, labels_by_code: Mapping[str, Sequence[str]]) -> None:
         self.codes = tuple(labels_by_code)
         self._codes_by_label = {
-            _fold_label(label): code
+            fold_label(label): code
             for code, labels in labels_by_code.items()
             for label in (code, *labels)
         }
 
     def parse_code(self, text: str) -> str:
-        code = self._codes_by_label.get(_fold_label(parse_text(text)))
+        code = self._codes_by_label.get(fold_label(parse_text(text)))
         if code is None:
             raise CellError(
                 ImportErrorCode.UNKNOWN_CHOICE, f"Expected one of: {', '.join(self.codes)}"
@@ -28,8 +28,8 @@ class Vocabulary:
         return code
 
 
-def _fold_label(label: str) -> str:
-    return fold_keyword(label).translate(_RUSSIAN_SPELLING)
+def fold_label(label: str) -> str:
+    return fold_keyword(label).translate(RUSSIAN_SPELLING)
 
 
 VENUE_TYPES = Vocabulary(
@@ -52,7 +52,7 @@ VENUE_TYPES = Vocabulary(
 )
 
 
-def _list_region_labels(english: str, russian: str, adjective: str, kyrgyz: str) -> list[str]:
+def list_region_labels(english: str, russian: str, adjective: str, kyrgyz: str) -> list[str]:
     return [
         *(f"{english} {suffix}" for suffix in ("", "Region", "Oblast")),
         *(f"{adjective} {suffix}" for suffix in ("", "область", "обл.")),
@@ -65,13 +65,13 @@ REGIONS = Vocabulary(
     {
         "bishkek": ("Bishkek City", "Бишкек", "г. Бишкек", "Город Бишкек", "Бишкек шаары"),
         "osh_city": ("Osh", "Ош", "г. Ош", "Город Ош", "Ош шаары"),
-        "batken": _list_region_labels("Batken", "Баткен", "Баткенская", "Баткен"),
-        "chuy": _list_region_labels("Chuy", "Чуй", "Чуйская", "Чүй"),
-        "issyk_kul": _list_region_labels("Issyk-Kul", "Иссык-Куль", "Иссык-Кульская", "Ысык-Көл"),
-        "jalal_abad": _list_region_labels(
+        "batken": list_region_labels("Batken", "Баткен", "Баткенская", "Баткен"),
+        "chuy": list_region_labels("Chuy", "Чуй", "Чуйская", "Чүй"),
+        "issyk_kul": list_region_labels("Issyk-Kul", "Иссык-Куль", "Иссык-Кульская", "Ысык-Көл"),
+        "jalal_abad": list_region_labels(
             "Jalal-Abad", "Джалал-Абад", "Джалал-Абадская", "Жалал-Абад"
         ),
-        "naryn": _list_region_labels("Naryn", "Нарын", "Нарынская", "Нарын"),
+        "naryn": list_region_labels("Naryn", "Нарын", "Нарынская", "Нарын"),
         "osh_region": (
             "Osh Oblast",
             "Ошская",
@@ -80,7 +80,7 @@ REGIONS = Vocabulary(
             "Ош облусу",
             "Ош областы",
         ),
-        "talas": _list_region_labels("Talas", "Талас", "Таласская", "Талас"),
+        "talas": list_region_labels("Talas", "Талас", "Таласская", "Талас"),
     }
 )
 
@@ -93,14 +93,14 @@ EVENT_CATEGORIES = Vocabulary(
     }
 )
 
-_STATUS_LABELS = {
+STATUS_LABELS = {
     "draft": ("Черновик", "Долбоор"),
     "published": ("Опубликовано", "Опубликован", "Жарыяланган", "Жарыяланды"),
     "unpublished": ("Снято с публикации", "Снято", "Жарыядан алынган", "Алынган"),
 }
-VENUE_STATUSES = Vocabulary(_STATUS_LABELS)
+VENUE_STATUSES = Vocabulary(STATUS_LABELS)
 EVENT_STATUSES = Vocabulary(
-    _STATUS_LABELS | {"cancelled": ("Canceled", "Отменено", "Жокко чыгарылды")}
+    STATUS_LABELS | {"cancelled": ("Canceled", "Отменено", "Жокко чыгарылды")}
 )
 
 BOOLEANS = Vocabulary(

@@ -11,24 +11,24 @@ from muras.spreadsheets.schemas import ImportErrorCode
 LIST_SEPARATOR = "|"
 
 # Text pasted from Word or a web page brings no-break spaces and other line breaks.
-_LINE_BREAK = re.compile(r"\r\n?|[\v\f]")
-_NO_BREAK_SPACE = "\N{NO-BREAK SPACE}"
+LINE_BREAK = re.compile(r"\r\n?|[\v\f]")
+NO_BREAK_SPACE = "\N{NO-BREAK SPACE}"
 # "_x000D_" is Excel's escape for a carriage return, which openpyxl leaves in place.
-_CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ufffe\uffff]|_x000D_")
-_FORMULA_ERRORS = frozenset(
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ufffe\uffff]|_x000D_")
+FORMULA_ERRORS = frozenset(
     {"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!", "#ERROR!"}
     | {"#Н/Д", "#ИМЯ?", "#ССЫЛКА!", "#ЗНАЧ!", "#ДЕЛ/0!", "#ЧИСЛО!", "#ПУСТО!"}
 )
-# Saving as Windows-1251 turns ң, ө and ү into "?". Punctuation never sits inside a word.
-_LOST_LETTER = re.compile(r"\?[а-яё]|\?-[а-яёА-ЯЁ]|(?<![а-яё?])\?+[А-ЯЁ]|(?:^|\s)\?{3}|\ufffd")
+# Saving as Windows-1251 turns ң, ө and ү into "?". Punctuation never occurs inside a word.
+LOST_LETTER = re.compile(r"\?[а-яё]|\?-[а-яёА-ЯЁ]|(?<![а-яё?])\?+[А-ЯЁ]|(?:^|\s)\?{3}|\ufffd")
 # Serbian and Macedonian letters: text that once passed through the wrong encoding is full of them.
-_CORRUPTED_LETTER = re.compile("[ЂђЃѓЅѕЈјЉљЊњЋћЌќЏџ]")
+CORRUPTED_LETTER = re.compile("[ЂђЃѓЅѕЈјЉљЊњЋћЌќЏџ]")
 
 
 def normalize_text(text: str) -> str:
     """Trim, compose accents, unify whitespace, and drop what XML cannot store."""
-    text = _LINE_BREAK.sub("\n", text).replace(_NO_BREAK_SPACE, " ")
-    return unicodedata.normalize("NFC", _CONTROL_CHARACTERS.sub("", text)).strip()
+    text = LINE_BREAK.sub("\n", text).replace(NO_BREAK_SPACE, " ")
+    return unicodedata.normalize("NFC", CONTROL_CHARACTERS.sub("", text)).strip()
 
 
 def fold_text(text: str) -> str:
@@ -41,9 +41,9 @@ def fold_keyword(text: str) -> str:
     return "".join(filter(str.isalnum, fold_text(text)))
 
 
-def to_bishkek_time(moment: datetime) -> datetime:
+def to_bishkek_time(timestamp: datetime) -> datetime:
     """Return the naive local time, since a spreadsheet has no time zones."""
-    return moment.astimezone(BISHKEK_TIME_ZONE).replace(tzinfo=None, microsecond=0)
+    return timestamp.astimezone(BISHKEK_TIME_ZONE).replace(tzinfo=None, microsecond=0)
 
 
 def format_cell(value: object) -> str:
@@ -65,13 +65,13 @@ def format_cell(value: object) -> str:
 
 
 def parse_literal(text: str) -> str:
-    if text in _FORMULA_ERRORS:
+    if text in FORMULA_ERRORS:
         raise CellError(ImportErrorCode.FORMULA_ERROR, "The cell holds a formula error")
     return text
 
 
 def parse_text(text: str) -> str:
-    if _LOST_LETTER.search(text) or _CORRUPTED_LETTER.search(text):
+    if LOST_LETTER.search(text) or CORRUPTED_LETTER.search(text):
         raise CellError(
             ImportErrorCode.LOST_CHARACTERS,
             "Letters were replaced when the file was saved; save the original as XLSX or UTF-8 CSV",

@@ -3,13 +3,13 @@
 import re
 
 # Text that starts like a formula, or reads as a number, date or time: 0312626105, 9-18, 9:00.
-_CONVERTIBLE_TEXT = re.compile(r"'*([=+\-@]|\d+([.,:/-]\d+)*%?$)")
+CONVERTIBLE_TEXT = re.compile(r"'*([=+\-@]|\d+([.,:/-]\d+)*%?$)")
 
 
 def escape_text(text: str) -> str:
     """Text that already has apostrophes there gets one more, so that reading removes only one."""
-    return f"'{text}" if _CONVERTIBLE_TEXT.match(text) else text
+    return f"'{text}" if CONVERTIBLE_TEXT.match(text) else text
 
 
 def unescape_text(text: str) -> str:
-    return text.removeprefix("'") if _CONVERTIBLE_TEXT.match(text) else text
+    return text.removeprefix("'") if CONVERTIBLE_TEXT.match(text) else text

@@ -6,17 +6,17 @@ from muras.spreadsheets.files.csv_file import read_csv
 from muras.spreadsheets.files.table import Table
 from muras.spreadsheets.files.xlsx_reader import read_xlsx
 
-_ZIP_SIGNATURE = b"PK\x03\x04"
+ZIP_SIGNATURE = b"PK\x03\x04"
 # XLS or a password-protected workbook, PDF, JPEG and PNG.
-_UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0\xa1\xb1", b"%PDF", b"\xff\xd8\xff", b"\x89PNG")
+UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0\xa1\xb1", b"%PDF", b"\xff\xd8\xff", b"\x89PNG")
 
 
 def read_spreadsheet(content: bytes, column_names: Collection[str]) -> Table:
     """Read XLSX or CSV, told apart by content: a phone's file picker may supply any name."""
     if len(content) > MAX_UPLOAD_BYTES:
         raise SpreadsheetTooLargeError(f"The file exceeds {MAX_UPLOAD_BYTES} bytes")
-    if content.startswith(_UNSUPPORTED_SIGNATURES):
+    if content.startswith(UNSUPPORTED_SIGNATURES):
         raise UnsupportedSpreadsheetError
-    if content.startswith(_ZIP_SIGNATURE):
+    if content.startswith(ZIP_SIGNATURE):
         return read_xlsx(content, column_names)
     return read_csv(content, column_names)

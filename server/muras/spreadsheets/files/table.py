@@ -12,8 +12,8 @@ from muras.spreadsheets.errors import InvalidSpreadsheetError, SpreadsheetTooLar
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 100
 HEADER_SEARCH_ROW_COUNT = 20
-_MIN_KNOWN_COLUMN_COUNT = 2
-_MAX_HEADER_LENGTH = 100
+MIN_KNOWN_COLUMN_COUNT = 2
+MAX_HEADER_LENGTH = 100
 
 
 @dataclass(frozen=True)
@@ -42,11 +42,11 @@ class Table:
 
 
 def find_header(rows: Iterable[Sequence[str]], column_names: Collection[str]) -> Header:
-    """Return the row that names the most known columns, so that a title may stand above it."""
+    """Return the row that names the most known columns, so that a title may precede it."""
     names_by_keyword = {fold_keyword(name): name for name in column_names}
     candidates = []
     for number, row in enumerate(rows, start=1):
-        titles = [cell[:_MAX_HEADER_LENGTH] for cell in row[:MAX_COLUMN_COUNT]]
+        titles = [cell[:MAX_HEADER_LENGTH] for cell in row[:MAX_COLUMN_COUNT]]
         names = [names_by_keyword.get(fold_keyword(title)) for title in titles]
         candidates.append(Header(number, titles, names))
     return max(candidates, key=lambda row: row.known_column_count, default=Header(0, [], []))
@@ -58,11 +58,11 @@ def read_table(sheets: Iterable[Iterator[list[str]]], column_names: Collection[s
     for rows in sheets:
         first_rows = list(islice(rows, HEADER_SEARCH_ROW_COUNT))
         header = find_header(first_rows, column_names)
-        if header.known_column_count < _MIN_KNOWN_COLUMN_COUNT:
+        if header.known_column_count < MIN_KNOWN_COLUMN_COUNT:
             continue
         if table is not None:
             raise InvalidSpreadsheetError("Several sheets hold records; import one sheet a file")
-        table = _build_table(header, chain(first_rows[header.row_number :], rows))
+        table = build_table(header, chain(first_rows[header.row_number :], rows))
     if table is None:
         raise InvalidSpreadsheetError(
             f"No header found in the first {HEADER_SEARCH_ROW_COUNT} rows; "
@@ -71,8 +71,8 @@ def read_table(sheets: Iterable[Iterator[list[str]]], column_names: Collection[s
     return table
 
 
-def _build_table(header: Header, rows: Iterable[list[str]]) -> Table:
-    indexes = _index_columns(header)
+def build_table(header: Header, rows: Iterable[list[str]]) -> Table:
+    indexes = index_columns(header)
     untitled_indexes = {index for index, title in enumerate(header.titles) if not title}
     used_untitled_indexes: set[int] = set()
     table_rows: list[TableRow] = []
@@ -95,7 +95,7 @@ def _build_table(header: Header, rows: Iterable[list[str]]) -> Table:
     return Table(list(indexes), ignored_columns, table_rows)
 
 
-def _index_columns(header: Header) -> dict[str, int]:
+def index_columns(header: Header) -> dict[str, int]:
     indexes: dict[str, int] = {}
     for index, name in enumerate(header.column_names):
         if name in indexes:

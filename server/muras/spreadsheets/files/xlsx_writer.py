@@ -20,16 +20,16 @@ def write_xlsx(title: str, columns: Sequence[Column], rows: Iterable[Sequence[ob
     sheet = workbook.create_sheet(title)
     sheet.freeze_panes = "A2"
     for index, column in enumerate(columns, start=1):
-        _format_column(sheet, get_column_letter(index), column)
-    sheet.append([_create_header_cell(sheet, column.name) for column in columns])
+        format_column(sheet, get_column_letter(index), column)
+    sheet.append([create_header_cell(sheet, column.name) for column in columns])
     for row in rows:
-        sheet.append([_create_cell(sheet, *pair) for pair in zip(columns, row, strict=True)])
+        sheet.append([create_cell(sheet, *pair) for pair in zip(columns, row, strict=True)])
     output = io.BytesIO()
     workbook.save(output)
     return output.getvalue()
 
 
-def _format_column(sheet: Worksheet, letter: str, column: Column) -> None:
+def format_column(sheet: Worksheet, letter: str, column: Column) -> None:
     sheet.column_dimensions[letter].width = column.width
     # The text format lets an editor type +996 312 000000 without starting a formula.
     sheet.column_dimensions[letter].number_format = column.number_format
@@ -39,13 +39,13 @@ def _format_column(sheet: Worksheet, letter: str, column: Column) -> None:
         sheet.data_validations.append(choices)
 
 
-def _create_header_cell(sheet: Worksheet, name: str) -> Cell:
+def create_header_cell(sheet: Worksheet, name: str) -> Cell:
     cell = WriteOnlyCell(sheet, name)
     cell.font = Font(bold=True)
     return cell
 
 
-def _create_cell(sheet: Worksheet, column: Column, value: object) -> Cell | None:
+def create_cell(sheet: Worksheet, column: Column, value: object) -> Cell | None:
     text = format_cell(value)
     if not text:
         return None

@@ -1,4 +1,4 @@
-"""Lays each row over its record and validates the result with the form's own schema."""
+"""Merges each row into its record and validates the result with the form's own schema."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
@@ -38,21 +38,21 @@ def plan_saves(
     saves = []
     for row in rows:
         if row.record_id:
-            saves.append(_plan_update(row, layout, records[row.record_id]))
+            saves.append(plan_update(row, layout, records[row.record_id]))
         elif row.is_new:
-            saves.append(_plan_creation(row, layout))
+            saves.append(plan_creation(row, layout))
     return [save for save in saves if save and not save.row.errors]
 
 
-def _plan_creation(row: ImportRow, layout: Layout) -> PlannedSave | None:
-    data = _validate_row(row, layout, layout.field_columns, {})
+def plan_creation(row: ImportRow, layout: Layout) -> PlannedSave | None:
+    data = validate_row(row, layout, layout.field_columns, {})
     return PlannedSave(row, None, data, row.cells.get(layout.title_name, ""), []) if data else None
 
 
-def _plan_update(row: ImportRow, layout: Layout, record: ContentRecord) -> PlannedSave | None:
+def plan_update(row: ImportRow, layout: Layout, record: ContentRecord) -> PlannedSave | None:
     stored = {name: getattr(record, name) for name in layout.schema.model_fields}
-    edited_columns = _find_edited_columns(row, layout, stored)
-    if not edited_columns or not (data := _validate_row(row, layout, edited_columns, stored)):
+    edited_columns = find_edited_columns(row, layout, stored)
+    if not edited_columns or not (data := validate_row(row, layout, edited_columns, stored)):
         return None
     updated = data.dump_columns()
     changed_names = [
@@ -63,12 +63,12 @@ def _plan_update(row: ImportRow, layout: Layout, record: ContentRecord) -> Plann
     # A row that equals its record overwrites nothing, so importing a file twice is not stale.
     if not changed_names:
         return None
-    _check_row_version(row, record)
+    check_row_version(row, record)
     title = layout.get_column(layout.title_name).get_value(updated)
     return PlannedSave(row, record, data, str(title), changed_names)
 
 
-def _find_edited_columns(row: ImportRow, layout: Layout, stored: dict[str, Any]) -> list[Column]:
+def find_edited_columns(row: ImportRow, layout: Layout, stored: dict[str, Any]) -> list[Column]:
     """A cell that is as an export writes it keeps the stored value, which may be more exact."""
     edited_columns = []
     for column in layout.field_columns:
@@ -82,7 +82,7 @@ def _find_edited_columns(row: ImportRow, layout: Layout, stored: dict[str, Any])
     return edited_columns
 
 
-def _validate_row(
+def validate_row(
     row: ImportRow, layout: Layout, columns: Sequence[Column], stored: dict[str, Any]
 ) -> ContentInput | None:
     fields = dict(stored)
@@ -93,19 +93,19 @@ def _validate_row(
         return layout.schema.model_validate(layout.complete_fields(fields))
     except ValidationError as error:
         for field_error in convert_validation_errors(error.errors()):
-            column_name = _find_column_name(layout, field_error.field)
+            column_name = find_column_name(layout, field_error.field)
             row.add_error(column_name, ImportErrorCode(field_error.code), field_error.message)
         return None
 
 
-def _find_column_name(layout: Layout, field_path: str) -> str | None:
+def find_column_name(layout: Layout, field_path: str) -> str | None:
     field, _, language = field_path.partition(".")
     columns = [column for column in layout.field_columns if column.field == to_snake(field)]
     matches = [column for column in columns if column.language == language] or columns
     return matches[0].name if matches else None
 
 
-def _check_row_version(row: ImportRow, record: ContentRecord) -> None:
+def check_row_version(row: ImportRow, record: ContentRecord) -> None:
     if isinstance(version := row.values.get(VERSION_COLUMN.name), int):
         try:
             check_version(record, version)

@@ -28,16 +28,16 @@ class ImportRow:
 
 
 def parse_rows(table: Table, layout: Layout) -> list[ImportRow]:
-    _check_key_columns(table, layout)
+    check_key_columns(table, layout)
     columns = [column for column in layout.columns if column.name in table.column_names]
     date_names = [column.name for column in columns if column.number_format == DATETIME_FORMAT]
     date_order = detect_date_order(
         row.cells.get(name, "") for row in table.rows for name in date_names
     )
-    return [_parse_row(row, columns, date_order) for row in table.rows]
+    return [parse_row(row, columns, date_order) for row in table.rows]
 
 
-def _check_key_columns(table: Table, layout: Layout) -> None:
+def check_key_columns(table: Table, layout: Layout) -> None:
     missing_names = [name for name in layout.key_names if name not in table.column_names]
     if missing_names and ID_COLUMN.name not in table.column_names:
         raise InvalidSpreadsheetError(
@@ -46,7 +46,7 @@ def _check_key_columns(table: Table, layout: Layout) -> None:
         )
 
 
-def _parse_row(source: TableRow, columns: list[Column], date_order: DateOrder | None) -> ImportRow:
+def parse_row(source: TableRow, columns: list[Column], date_order: DateOrder | None) -> ImportRow:
     row = ImportRow(source.number, source.cells)
     if source.has_extra_cells:
         message = "The row has more cells than the header; quote values that hold the separator"

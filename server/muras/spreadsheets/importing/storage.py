@@ -35,7 +35,7 @@ async def lock_imports(session: AsyncSession, layout: Layout) -> None:
 async def load_records(
     session: AsyncSession, layout: Layout, record_ids: list[UUID], *, should_lock: bool
 ) -> dict[UUID, ContentRecord]:
-    """The row locks keep a form's save from slipping between the version check and the write."""
+    """The row locks keep a form's save from committing between the version check and write."""
     model = layout.kind.model
     statement = select(model).order_by(model.id)
     if should_lock:
@@ -68,19 +68,19 @@ async def apply_saves(
     is_public_change = False
     for batch in split_into_batches(saves):
         record_ids = [save.record.id for save in batch if save.record]
-        is_public_change = is_public_change or await _is_any_public(session, layout, record_ids)
+        is_public_change = is_public_change or await is_any_public(session, layout, record_ids)
         for save in batch:
             if save.record:
                 change_record(session, layout.kind, save.record, save.data, editor_id)
             else:
                 record_ids.append(add_record(session, layout.kind, save.data, editor_id).id)
         await session.flush()
-        is_public_change = is_public_change or await _is_any_public(session, layout, record_ids)
+        is_public_change = is_public_change or await is_any_public(session, layout, record_ids)
     if is_public_change:
         announce_change(session, layout.kind.entity_type, None)
 
 
-async def _is_any_public(session: AsyncSession, layout: Layout, record_ids: list[UUID]) -> bool:
+async def is_any_public(session: AsyncSession, layout: Layout, record_ids: list[UUID]) -> bool:
     kind = layout.kind
     statement = select(func.bool_or(kind.is_public)).select_from(kind.joined_with_venue)
     return bool(await session.scalar(statement.where(kind.model.id.in_(record_ids))))

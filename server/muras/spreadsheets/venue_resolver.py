@@ -9,7 +9,7 @@ from muras.spreadsheets.errors import CellError
 from muras.spreadsheets.schemas import ImportErrorCode
 
 
-class VenueDirectory:
+class VenueResolver:
     def __init__(self, names_by_id: Mapping[UUID, Mapping[str, str]]) -> None:
         self._names_by_id = names_by_id
         self._ids_by_reference: dict[str, set[UUID]] = defaultdict(set)
