@@ -13,6 +13,7 @@ from muras.migration import apply_migrations
 from muras.settings import Settings
 from tests.databases import REDIS_URL, create_temporary_database, delete_all_rows
 from tests.factories.accounts import create_headers, create_user
+from tests.factories.venues import create_venue
 from tests.smtp_server import run_smtp_server
 
 
@@ -82,6 +83,11 @@ def running_client(settings):
 @pytest.fixture
 def client(running_client, db):
     return running_client
+
+
+@pytest.fixture
+def venue(db):
+    return create_venue(db)
 
 
 @pytest.fixture

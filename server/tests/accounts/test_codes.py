@@ -68,7 +68,7 @@ def test_ten_failures_block_even_a_new_code(client, inbox):
     assert get_error(verify_code(client, receive_code(client, inbox))) == (429, "rate_limited")
 
 
-def test_failures_are_forgotten_after_a_day(client, inbox, clock):
+def test_failure_count_resets_after_a_day(client, inbox, clock):
     for _ in range(10):
         verify_code(client, "000000")
 

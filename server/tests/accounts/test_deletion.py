@@ -1,5 +1,3 @@
-from sqlalchemy import func, select
-
 from muras.accounts.models import User, UserSession
 from muras.favorites.models import Favorite
 from muras.media.models import Media
@@ -8,11 +6,8 @@ from tests.accounts.requests import log_in, sign_up
 from tests.concurrency import send_concurrently
 from tests.factories.media import upload_image
 from tests.factories.reviews import build_review_body, create_favorite, create_report, create_review
+from tests.factories.rows import count_rows
 from tests.factories.venues import create_venue
-
-
-def count_rows(db, *models):
-    return [db.scalar(select(func.count()).select_from(model)) for model in models]
 
 
 def test_deleted_account_is_signed_out_and_cannot_sign_in(client, visitor_headers):
@@ -33,8 +28,9 @@ def test_deletion_removes_the_users_rows_and_no_others(client, db, visitor, visi
 
     client.delete("/me", headers=visitor_headers)
 
-    assert count_rows(db, UserSession, Favorite, ReviewReport, UserBlock, Media) == [0] * 5
-    assert count_rows(db, User, Review) == [1, 1]
+    deleted_models = (UserSession, Favorite, ReviewReport, UserBlock, Media)
+    assert [count_rows(db, model) for model in deleted_models] == [0] * 5
+    assert (count_rows(db, User), count_rows(db, Review)) == (1, 1)
 
 
 def test_deleted_address_can_sign_up_again(client, visitor_headers):
@@ -72,4 +68,4 @@ def test_reviews_concurrent_with_the_deletion_leave_no_row(client, db, visitor_h
         return client.post(path, headers=visitor_headers, json=build_review_body())
 
     assert set(send_concurrently(send_request, [*paths, "/me"])) <= {201, 204, 401}
-    assert count_rows(db, User, Review) == [0, 0]
+    assert (count_rows(db, User), count_rows(db, Review)) == (0, 0)

@@ -1,10 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 from sqlalchemy import select
 
 from muras.content.media_references import select_content_media_keys
 from muras.content.models import AuditEntry
+from tests.concurrency import send_concurrently
 from tests.factories.articles import create_article
 from tests.factories.events import create_event
 from tests.factories.tours import build_scene, create_tour
@@ -58,12 +58,9 @@ def test_only_one_of_simultaneous_saves_succeeds(post_record, put_record):
     record = post_record("venues")
 
     def save_phone(digit):
-        return put_record("venues", record, phone=f"031200000{digit}").status_code
+        return put_record("venues", record, phone=f"031200000{digit}")
 
-    with ThreadPoolExecutor(4) as executor:
-        status_codes = list(executor.map(save_phone, range(4)))
-
-    assert sorted(status_codes) == [200, 409, 409, 409]
+    assert send_concurrently(save_phone, range(4)) == [200, 409, 409, 409]
 
 
 def test_saving_an_unknown_record_is_not_found(collection, post_record, put_record):

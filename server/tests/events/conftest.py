@@ -2,13 +2,6 @@ from datetime import datetime
 
 import pytest
 
-from tests.factories.venues import create_venue
-
-
-@pytest.fixture
-def venue(db):
-    return create_venue(db)
-
 
 @pytest.fixture
 def frozen_clock(time_machine):

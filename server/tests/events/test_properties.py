@@ -15,7 +15,7 @@ from tests.responses import fetch_all_pages
 NOW = datetime.fromisoformat("2027-01-04T02:00+06:00")
 
 # The examples only read, so they can share the fixtures.
-seeded = settings(
+deterministic_settings = settings(
     derandomize=True,
     database=None,
     deadline=None,
@@ -61,7 +61,7 @@ def measure_arc_km(lat, lon, venue):
     return 2 * 6371.0088 * math.asin(min(chord / 2, 1))
 
 
-@seeded
+@deterministic_settings
 @given(first_day=st.dates(date(2026, 12, 30), date(2027, 1, 20)), day_count=st.integers(1, 5))
 def test_event_is_listed_when_it_shares_a_day_with_the_range(client, events, first_day, day_count):
     days = [first_day + timedelta(days=offset) for offset in range(day_count)]
@@ -76,7 +76,7 @@ def test_event_is_listed_when_it_shares_a_day_with_the_range(client, events, fir
     assert sorted(item["id"] for item in items) == sorted(expected_ids)
 
 
-@seeded
+@deterministic_settings
 @given(
     limit=st.integers(2, 20),
     location=st.just({}) | st.fixed_dictionaries({"lat": latitudes, "lon": longitudes}),
@@ -87,7 +87,7 @@ def test_paging_neither_repeats_nor_skips(client, events, limit, location):
     assert fetch_all_pages(client, "/events", {**location, "limit": limit}) == single_page
 
 
-@seeded
+@deterministic_settings
 @given(lat=latitudes, lon=longitudes)
 def test_distance_is_the_great_circle_arc(client, events, lat, lon):
     items = client.get("/events", params={"lat": lat, "lon": lon}).json()["items"]
@@ -99,7 +99,7 @@ def test_distance_is_the_great_circle_arc(client, events, lat, lon):
         )
 
 
-@seeded
+@deterministic_settings
 @given(lat=st.floats(39, 43.5), lon=st.floats(69, 80.5), radius_km=st.integers(5, 500))
 def test_radius_keeps_exactly_the_events_within_it(client, events, lat, lon, radius_km):
     params = {"lat": lat, "lon": lon, "limit": 100}

@@ -113,7 +113,7 @@ def test_multi_picture_jpeg_gives_its_first_frame():
         (ImageType.PANORAMA, (2049, 1020), [(228, 152), (1024, 512), (2048, 1024)]),
     ],
 )
-def test_dimensions_of_thumbnail_preview_and_full(image_type, source_size, expected_sizes):
+def test_each_size_is_scaled_to_its_dimensions(image_type, source_size, expected_sizes):
     renditions = create_renditions(build_jpeg(source_size), image_type)
 
     assert [Image.open(BytesIO(renditions[size])).size for size in MediaSize] == expected_sizes

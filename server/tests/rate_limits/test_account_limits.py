@@ -32,7 +32,7 @@ def test_limit_ends_after_15_minutes(client, visitor, clock):
     assert log_in(client).status_code == 200
 
 
-def test_limit_leaves_other_addresses_alone(client, visitor, editor):
+def test_limit_does_not_affect_other_addresses(client, visitor, editor):
     fail_sign_ins(client, 10)
 
     assert log_in(client, editor.email).status_code == 200

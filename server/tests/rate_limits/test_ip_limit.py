@@ -32,7 +32,7 @@ def send_forwarded_request(port, forwarded_for):
         ("2001:db8:1:2:3:4:5:6", "2001:db8:1:2::/64"),
     ],
 )
-def test_client_network(host, expected):
+def test_client_is_its_ipv4_address_or_ipv6_network(host, expected):
     assert get_client_network(host) == expected
 
 

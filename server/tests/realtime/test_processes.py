@@ -73,7 +73,7 @@ def test_import_that_only_unpublishes_is_announced(editor_client, receive_messag
 
 
 @pytest.mark.parametrize(("status", "is_dry_run"), [("draft", False), ("published", True)])
-def test_import_that_guests_cannot_see_is_silent(
+def test_import_that_guests_cannot_see_is_not_announced(
     editor_client, receive_message, status, is_dry_run
 ):
     import_venues(editor_client, status, dryRun=is_dry_run)

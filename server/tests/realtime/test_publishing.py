@@ -86,7 +86,7 @@ async def test_change_committed_just_before_exit_is_published(redis_url):
         assert await receive_until(queue, VENUE_MESSAGE) == [VENUE_MESSAGE]
 
 
-async def test_deployment_on_another_database_index_is_not_heard(redis_url):
+async def test_change_on_another_database_index_is_not_received(redis_url):
     async with subscribe(f"{redis_url}/1") as queue:
         async with run_publisher(f"{redis_url}/2"):
             await commit_change(EntityType.VENUE, VENUE_ID)
@@ -113,7 +113,7 @@ async def test_clients_are_told_to_refetch_everything_after_redis_restarts():
     ]
 
 
-async def test_changes_flow_once_a_redis_that_was_down_at_startup_appears():
+async def test_changes_are_delivered_once_redis_starts_after_the_subscriber():
     port = find_free_port()
     redis_url = f"redis://127.0.0.1:{port}"
     async with subscribe(redis_url) as queue, run_publisher(redis_url):

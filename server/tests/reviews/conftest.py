@@ -1,12 +1,6 @@
 import pytest
 
 from tests.factories.accounts import create_headers, create_user
-from tests.factories.venues import create_venue
-
-
-@pytest.fixture
-def venue(db):
-    return create_venue(db)
 
 
 @pytest.fixture

@@ -5,11 +5,11 @@ import pytest
 import time_machine
 from dev.seed.__main__ import seed_database
 from dev.seed.records import derive_id, derive_venue_id
-from sqlalchemy import func, select
 
 from muras.media.models import MediaSize
 from muras.media.storage import get_file_path
 from muras.orm import Base
+from tests.factories.rows import count_rows
 
 VENUE_PATH = f"/editor/venues/{derive_venue_id('burana-tower')}"
 EVENT_PATH = f"/editor/events/{derive_id('event', 'swan-lake/0')}"
@@ -39,9 +39,9 @@ def edit_record(client, editor_headers):
     return edit
 
 
-def count_rows(db):
+def count_rows_by_table(db):
     tables = Base.metadata.sorted_tables
-    return {table.name: db.scalar(select(func.count()).select_from(table)) for table in tables}
+    return {table.name: count_rows(db, table) for table in tables}
 
 
 def test_catalog_covers_every_region_and_type(run_seed, client):
@@ -63,11 +63,11 @@ def test_editor_login_sees_reviews_in_every_moderation_queue(run_seed, client):
 
 def test_second_run_adds_no_rows(run_seed, db):
     run_seed()
-    row_counts = count_rows(db)
+    row_counts = count_rows_by_table(db)
 
     run_seed()
 
-    assert count_rows(db) == row_counts
+    assert count_rows_by_table(db) == row_counts
 
 
 def test_second_run_keeps_an_edited_venue(run_seed, edit_record, client, editor_headers):

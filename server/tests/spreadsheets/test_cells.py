@@ -52,7 +52,7 @@ def test_age_limit_may_end_with_a_plus():
         "46403,770833",
     ],
 )
-def test_date_spellings_give_one_moment_in_bishkek_time(cell):
+def test_date_spellings_give_one_timestamp_in_bishkek_time(cell):
     assert dates.parse_start(cell).isoformat() == "2027-01-16T18:30:00+06:00"
 
 

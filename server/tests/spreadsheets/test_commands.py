@@ -1,4 +1,5 @@
 from muras.venues.models import Venue
+from tests.factories.rows import count_rows
 from tests.factories.venues import create_venue
 from tests.processes import find_free_port, run_command
 from tests.spreadsheets.files import VENUE_HEADER, build_csv
@@ -17,7 +18,7 @@ def test_import_saves_the_rows_while_redis_is_down(environment, db, tmp_path):
 
     result = run_command(without_redis, "import", "venues", path)
 
-    assert (result.returncode, db.query(Venue).count()) == (0, 1)
+    assert (result.returncode, count_rows(db, Venue)) == (0, 1)
 
 
 def test_dry_run_prints_the_report_and_saves_nothing(environment, db, tmp_path):
@@ -27,7 +28,7 @@ def test_dry_run_prints_the_report_and_saves_nothing(environment, db, tmp_path):
         "Row 2: create 'Музей'",
         "New: 1, changed: 0, unchanged: 0, errors: 0. Nothing was saved.",
     ]
-    assert (result.returncode, db.query(Venue).count()) == (0, 0)
+    assert (result.returncode, count_rows(db, Venue)) == (0, 0)
 
 
 def test_failed_import_names_the_cell_and_exits_with_one(environment, db, tmp_path):

@@ -1,17 +1,15 @@
 from datetime import UTC, date, datetime
 
 import pytest
+from sqlalchemy import select
 
 from muras.events.models import Event
 from tests.factories.venues import create_venue
 from tests.spreadsheets.files import EVENT_HEADER, build_csv, build_xlsx, get_counts, list_errors
 
+pytestmark = pytest.mark.usefixtures("venue")
+
 START = datetime(2027, 1, 16, 12, 30, tzinfo=UTC)
-
-
-@pytest.fixture(autouse=True)
-def venue(db):
-    return create_venue(db)
 
 
 def build_row(venue="Исторический музей", start="2027-01-16 18:30", end="2027-12-31", price="да,"):
@@ -21,7 +19,7 @@ def build_row(venue="Исторический музей", start="2027-01-16 18:
 def test_times_are_read_as_bishkek_time(import_file, db):
     import_file("events", build_csv(EVENT_HEADER, build_row()))
 
-    assert db.query(Event).one().starts_at == START
+    assert db.scalars(select(Event)).one().starts_at == START
 
 
 def test_csv_from_russian_excel_gives_the_same_event_as_the_clean_file(import_file):
@@ -55,7 +53,7 @@ def test_same_title_at_another_start_is_a_new_event(import_file):
 def test_venue_is_found_by_id_or_by_a_name_in_any_language(import_file, db, venue, reference):
     import_file("events", build_csv(EVENT_HEADER, build_row(venue=reference.format(id=venue.id))))
 
-    assert db.query(Event).one().venue_id == venue.id
+    assert db.scalars(select(Event)).one().venue_id == venue.id
 
 
 def test_unknown_venue_is_refused(import_file):
@@ -82,7 +80,7 @@ def test_end_before_the_start_is_refused(import_file):
 def test_dates_with_slashes_follow_the_order_that_the_file_shows(import_file, db, start, end):
     import_file("events", build_csv(EVENT_HEADER, build_row(start=f"{start} 12:00", end=end)))
 
-    assert db.query(Event).one().starts_at == datetime(2027, 2, 3, 6, tzinfo=UTC)
+    assert db.scalars(select(Event)).one().starts_at == datetime(2027, 2, 3, 6, tzinfo=UTC)
 
 
 def test_date_whose_order_the_file_does_not_show_is_refused(import_file):
@@ -98,7 +96,7 @@ def test_date_whose_order_the_file_does_not_show_is_refused(import_file):
 def test_price_and_is_free_complete_each_other(import_file, db, cells, expected):
     import_file("events", build_csv(EVENT_HEADER, build_row(price=cells)))
 
-    event = db.query(Event).one()
+    event = db.scalars(select(Event)).one()
     assert (event.is_free, event.price_kgs) == expected
 
 

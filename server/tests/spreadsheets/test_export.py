@@ -37,9 +37,9 @@ def test_importing_a_venue_export_changes_nothing(download_file, import_file, db
 
 @pytest.mark.parametrize("file_format", FORMATS)
 def test_importing_an_event_export_changes_nothing(download_file, import_file, db, file_format):
-    namesake, _ = create_venue(db), create_venue(db)
+    same_name_venue, _ = create_venue(db), create_venue(db)
     theater = create_venue(db, name=build_text("-Театр-"))
-    create_event(db, namesake, starts_at=datetime(2027, 1, 16, 16, tzinfo=UTC), age_limit=0)
+    create_event(db, same_name_venue, starts_at=datetime(2027, 1, 16, 16, tzinfo=UTC), age_limit=0)
     create_event(db, theater, starts_at=datetime(2027, 1, 16, 9, 5, 7, 800_000, tzinfo=UTC))
     create_event(db, theater, is_free=False, price_kgs=1500, status="cancelled")
 

@@ -3,15 +3,9 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.factories.venues import create_venue
 from tests.spreadsheets.files import build_xlsx, list_errors
 
 UNCALCULATED_CELL = b'<c r="B3"><f>C3</f><v /></c>'
-
-
-@pytest.fixture
-def venue(db):
-    return create_venue(db)
 
 
 def build_formula_file(venue):

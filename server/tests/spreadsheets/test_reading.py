@@ -2,6 +2,7 @@ import io
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+from sqlalchemy import select
 
 from muras.venues.models import Venue
 from tests.factories.venues import create_venue
@@ -65,7 +66,7 @@ def test_question_marks_in_a_windows_1251_title_are_accepted(import_file, db):
 
     import_file("venues", build_csv(VENUE_HEADER, row, encoding="cp1251"))
 
-    assert db.query(Venue).one().name["ru"] == "Что? Где? Когда?"
+    assert db.scalars(select(Venue)).one().name["ru"] == "Что? Где? Когда?"
 
 
 @pytest.mark.parametrize("name", ["№1", "Я", "ө", "«»", "🏛"])
@@ -79,7 +80,7 @@ def test_short_utf_8_file_keeps_its_text(import_file, db, name):
 def test_cyrillic_text_after_a_long_ascii_prefix_is_kept(import_file, db, encoding):
     empty_rows = ["," * 100] * 3000
     import_file("venues", build_csv(VENUE_HEADER, *empty_rows, ROW, encoding=encoding))
-    assert db.query(Venue).one().name["ru"] == "Музей"
+    assert db.scalars(select(Venue)).one().name["ru"] == "Музей"
 
 
 @pytest.mark.parametrize(

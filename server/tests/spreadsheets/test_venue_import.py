@@ -1,12 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from muras.content.models import AuditEntry
 from muras.venues.models import Venue
 from tests.factories.events import create_event
-from tests.factories.rows import build_text
+from tests.factories.rows import build_text, count_rows
 from tests.factories.venues import create_venue
 from tests.spreadsheets.files import VENUE_HEADER, build_csv, get_counts, list_errors
 
@@ -20,7 +20,7 @@ def build_numbered_venues(count):
 def test_new_row_becomes_a_draft(import_file, db):
     report = import_file("venues", build_csv(VENUE_HEADER, MINARET))
 
-    venue = db.query(Venue).one()
+    venue = db.scalars(select(Venue)).one()
     assert report["isApplied"] is True
     assert (venue.name["ru"], venue.type, venue.region) == ("Минарет", "monument", "osh_region")
     assert (venue.lat, venue.lon, venue.status) == (40.7686, 73.2986, "draft")
@@ -44,14 +44,14 @@ def test_dry_run_reports_the_changes_and_saves_nothing(import_file, db):
         {"row": 2, "action": "create", "title": "Минарет", "columns": []},
         {"row": 3, "action": "update", "title": "Исторический музей", "columns": ["type"]},
     ]
-    assert (db.query(Venue).count(), venue.type) == (1, "museum")
+    assert (count_rows(db, Venue), venue.type) == (1, "museum")
 
 
 def test_one_bad_row_keeps_every_row_from_being_saved(import_file, db):
     report = import_file("venues", build_csv(VENUE_HEADER, MINARET, "Театр,цирк,chuy,42,74"))
 
     assert report["isApplied"] is False
-    assert db.query(Venue).count() == 0
+    assert count_rows(db, Venue) == 0
 
 
 def test_database_failure_in_a_late_batch_undoes_the_earlier_batches(upload_file, db):
@@ -63,7 +63,7 @@ def test_database_failure_in_a_late_batch_undoes_the_earlier_batches(upload_file
         db.execute(text("ALTER TABLE venues DROP CONSTRAINT fault"))
         db.commit()
 
-    assert (response.status_code, db.query(Venue).count()) == (500, 0)
+    assert (response.status_code, count_rows(db, Venue)) == (500, 0)
 
 
 def test_error_names_its_row_column_and_value(import_file):
@@ -106,7 +106,7 @@ def test_swapped_coordinates_are_refused(import_file):
     assert list_errors(report) == [(2, "lat", "swapped_coordinates")]
 
 
-def test_absent_columns_leave_their_fields_alone(import_file, db):
+def test_absent_columns_keep_their_fields(import_file, db):
     venue = create_venue(db, phone="0312 626105", photo_keys=["a" * 32])
 
     import_file("venues", build_csv("id,name_en", f"{venue.id},State Museum"))
@@ -159,7 +159,7 @@ def test_update_advances_the_version_and_names_the_editor(import_file, db, edito
 
     import_file("venues", build_csv("id,version,type", f"{venue.id},1,gallery"))
 
-    entry = db.query(AuditEntry).one()
+    entry = db.scalars(select(AuditEntry)).one()
     assert (venue.version, entry.editor_id, entry.changed_fields) == (2, editor.id, ["type"])
 
 
@@ -187,7 +187,7 @@ def test_simultaneous_imports_of_one_file_create_each_venue_once(upload_file, db
         responses = executor.map(upload_file, ["venues"] * 2, [build_numbered_venues(300)] * 2)
 
     assert sorted(response.json()["createdCount"] for response in responses) == [0, 300]
-    assert db.query(Venue).count() == 300
+    assert count_rows(db, Venue) == 300
 
 
 def test_query_count_does_not_grow_with_each_row(import_file, record_queries):

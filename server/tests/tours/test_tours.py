@@ -21,11 +21,6 @@ def build_scenes(**hall_fields):
 
 
 @pytest.fixture
-def venue(db):
-    return create_venue(db)
-
-
-@pytest.fixture
 def post_tour(client, db, venue, editor_headers):
     create_media(db, key=PANORAMA_KEY, image_type="panorama")
     return lambda scenes, status="published": client.post(
