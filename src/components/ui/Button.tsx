@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme/tokens';
 import { AccentGradient } from './gradients';
 import { Icon } from './Icon';
@@ -42,19 +43,18 @@ export function Button({
   className,
 }: ButtonProps): ReactNode {
   const appearance = APPEARANCES[isDisabled ? 'disabled' : variant];
-  return (
+  const isWrapped = isDisabled && onDisabledPress !== undefined;
+  const button = (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      // `disabled` would also suppress `onDisabledPress`, so that case only describes the state.
-      disabled={isBusy || (isDisabled && !onDisabledPress)}
-      accessibilityState={{ disabled: isDisabled }}
-      onPress={isDisabled ? onDisabledPress : () => onPress()}
+      disabled={isBusy || isDisabled}
+      onPress={() => onPress()}
       className={clsx(
         'flex-row items-center justify-center gap-2 overflow-hidden rounded-control py-1',
         isCompact ? 'min-h-touchTarget px-3' : 'min-h-control px-4',
         appearance.className,
-        className,
+        isWrapped ? 'grow' : className,
       )}
     >
       {appearance === APPEARANCES.primary && <AccentGradient />}
@@ -71,4 +71,20 @@ export function Button({
       </Text>
     </Touchable>
   );
+  if (!isWrapped) return button;
+  // A disabled view receives no touches, so a parent that screen readers skip takes them.
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onDisabledPress()}
+      className={className}
+    >
+      <View className="grow" style={styles.inert}>
+        {button}
+      </View>
+    </Pressable>
+  );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });
