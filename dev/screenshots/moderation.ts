@@ -5,7 +5,7 @@ const EMPTY_PAGE = { items: [], nextCursor: null };
 for (const queue of ['reported', 'few_reports', 'hidden'] as const) {
   scenario(queue.replace('_', '-'), async ({ page, app, t, editor }) => {
     await app.open('/editor/moderation', { session: editor });
-    await page.getByRole('tab', { name: t(`moderation.queues.${queue}`) }).tap();
+    await page.getByRole('tab', { name: t(`moderation.queues.${queue}`) }).first().tap();
     await page.getByRole('article').first().waitFor();
   });
 }
@@ -31,5 +31,5 @@ scenario('suspended-authors', async ({ page, app, network, t, editor, visitor })
   const items = [{ id: visitor.user.id, displayName: 'Такси 24' }];
   await network.stubResponses('/editor/users/suspended', { ...EMPTY_PAGE, items });
   await app.open('/editor/suspended-authors', { session: editor });
-  await page.getByText(t('moderation.suspension.lift')).waitFor();
+  await page.getByText(t('moderation.suspension.liftShort')).waitFor();
 });

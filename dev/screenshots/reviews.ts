@@ -42,8 +42,8 @@ scenario('section', async ({ page, app, t }) => {
 
 scenario('section-empty', async ({ page, app, t }) => {
   await app.open(await findVenuePath('Тамга-Таш'));
-  await page.getByText(t('reviews.emptyMessage')).scrollIntoViewIfNeeded();
-  await scrollToHeading(page, t('reviews.title'));
+  await page.getByText(t('reviews.emptyMessage')).hover();
+  await page.mouse.wheel(0, 1000);
 });
 
 scenario('list', async ({ page, app, visitor }) => {
@@ -147,5 +147,6 @@ scenario('blocked-authors', async ({ page, app, network, t, visitor }) => {
   const items = [{ userId: visitor.user.id, displayName: 'Такси 24' }];
   await network.stubResponses('/me/blocks', { items, nextCursor: null });
   await app.open('/settings', { session: visitor });
-  await scrollToHeading(page, t('reviews.block.section'));
+  await page.getByText(t('reviews.block.unblock')).hover();
+  await page.mouse.wheel(0, 200);
 });

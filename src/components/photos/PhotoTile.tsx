@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '../MediaImage';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Sweep } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { ImageUpload } from './useImageUploads';
@@ -42,7 +43,12 @@ export function PhotoTile({
     <View className={clsx('overflow-hidden rounded-control bg-surfaceRaised', className)}>
       <View accessible role="img" aria-label={label} className="flex-1">
         {uri ? (
-          <Image alt="" source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image
+            accessibilityLabel=""
+            source={{ uri }}
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <MediaImage
             mediaKey={mediaKey}
@@ -54,6 +60,7 @@ export function PhotoTile({
       </View>
       {upload?.errorMessage === null && (
         <View className="absolute inset-0 justify-end bg-background/50 p-2.5">
+          <Sweep color="accent" opacity={0.3} />
           <ProgressBar label={t('photo.uploading', { label })} progress={upload.progress} />
         </View>
       )}

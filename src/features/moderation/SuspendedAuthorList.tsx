@@ -37,9 +37,8 @@ export function SuspendedAuthorList(): ReactNode {
             leading={<AuthorAvatar userId={id} name={name} />}
             trailing={
               <TextButton
-                label={t('moderation.suspension.lift')}
+                label={t('moderation.suspension.liftShort')}
                 onPress={() => setSuspended({ id, name, isSuspended: false })}
-                className="max-w-32"
               />
             }
           />

@@ -25,7 +25,7 @@ export function useDeleteReview(onDeleted?: () => void): (review: Review) => voi
       icon: Trash,
       title: t('reviews.deletion.title'),
       message: t('reviews.deletion.message'),
-      confirmLabel: t('common.delete'),
+      confirmLabel: t('reviews.deletion.action'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -22,7 +22,7 @@ interface PhotoSourceButtonsProps {
 export function PhotoSourceButtons({ isDisabled, onPress }: PhotoSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-28 grow basis-1/4 flex-row flex-wrap content-stretch">
+    <View className="min-h-18 grow basis-1/4 flex-row flex-wrap content-stretch">
       {SOURCES.map(({ source, icon }) => (
         <View key={source} className="grow basis-24 p-1">
           <Touchable

@@ -1,7 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { FormScrollView } from '@/components/forms/FormScrollView';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -34,6 +35,13 @@ export function ReviewForm({ initialState, context }: ReviewFormProps): ReactNod
     context,
   );
   const isHidden = review?.status === 'hidden';
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { errors, submitCount } = form.formState;
+  const hasMessageAtTop = origin === 'conflict' || errors.rating !== undefined;
+
+  useEffect(() => {
+    if (hasMessageAtTop) scrollRef.current?.scrollTo({ y: 0 });
+  }, [hasMessageAtTop, submitCount]);
 
   return (
     <>
@@ -52,7 +60,7 @@ export function ReviewForm({ initialState, context }: ReviewFormProps): ReactNod
           )
         }
       />
-      <FormScrollView>
+      <FormScrollView ref={scrollRef}>
         <EditorNotices review={review} origin={origin} onDiscard={actions.discardDraft} />
         <VenueCard venueId={context.venueId} knownVenue={review?.venue}>
           <RatingInput control={form.control} isDisabled={isSubmitting} />

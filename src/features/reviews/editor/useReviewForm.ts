@@ -5,7 +5,6 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { OwnReview } from '@/api/generated/types.gen';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { requestConfirmation } from '@/components/ui/overlays';
@@ -58,8 +57,6 @@ export function useReviewForm(initialState: InitialState, context: EditorContext
     form.setValue('photos', photos, { shouldValidate: true });
     setReview(existingReview);
     setOrigin('conflict');
-    // The notice may be scrolled out of view.
-    Keyboard.dismiss();
     showToast(t('errors.review_exists'));
   }
 
