@@ -52,7 +52,7 @@ export function MediaImage({
   );
 
   function discardFile(): void {
-    if (image && uri) media.discard(image, uri).catch(reportStorageFailure);
+    if (image) media.discard(image, uri).catch(reportStorageFailure);
   }
 
   const isUnavailable = !image || hasFailed || (isError && !uri);

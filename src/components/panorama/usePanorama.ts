@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import type { Scene } from '@/api/generated/types.gen';
 import { useOfflineStorage } from '@/offline/offlineStorage';
-import { getMediaName } from '@/offline/storage/names';
 import { useMediaFile } from '@/offline/useMediaFile';
 import { useIsInForeground } from '@/stores/foreground';
 import type { PanoramaCamera } from './camera';
@@ -24,7 +23,7 @@ export interface Panorama {
  * the previous scene, so one full texture exists at a time and its decode cannot stall the fade.
  */
 export function usePanorama(camera: PanoramaCamera, scene: PanoramaScene): Panorama {
-  const { files } = useOfflineStorage();
+  const { media } = useOfflineStorage();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const [shownScene, setShownScene] = useState<{ id: string; key: string } | null>(null);
@@ -80,8 +79,7 @@ export function usePanorama(camera: PanoramaCamera, scene: PanoramaScene): Panor
       },
       onFadeEnd: setOpaqueImage,
       // A corrupt file that stayed in the cache would fail every retry.
-      onDecodeError: () =>
-        void files.remove([getMediaName({ key, size })]).finally(reportRendererFailure),
+      onDecodeError: () => void media.discard({ key, size }, uri).finally(reportRendererFailure),
       onRendererError: reportRendererFailure,
     },
   };

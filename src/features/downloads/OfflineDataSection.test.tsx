@@ -1,14 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { startSession } from '@/stores/session';
 import { createMemoryAdapters } from '../../../test/adapters/memoryAdapters';
 import { createPlan } from '../../../test/factories/downloads';
 import { createTestStorage, mockEntryLists } from '../../../test/offlineStorage';
 import { renderWithProviders } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
 import { OfflineDataSection } from './OfflineDataSection';
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderWithStoredData() {
   mockEntryLists();

@@ -1,17 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createMemoryAdapters } from '../../../test/adapters/memoryAdapters';
 import { matchPath, mockApi, setOffline } from '../../../test/api';
 import { createBundle, createPlan } from '../../../test/factories/downloads';
 import { createTestStorage, mockEntryLists } from '../../../test/offlineStorage';
 import { renderWithProviders } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
 import { SaveForOfflineRow } from './SaveForOfflineRow';
 
 const MEGABYTE = 1024 * 1024;
 
 let adapters: ReturnType<typeof createMemoryAdapters>;
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 function renderRow(bundle = createBundle(['a', 'b'], 2 * MEGABYTE)) {
   mockApi.onGet(matchPath('/downloads/venues/v1')).reply(200, bundle);

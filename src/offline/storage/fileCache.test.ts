@@ -49,6 +49,16 @@ it('downloads a file again after the system removed it', async () => {
   expect(fileStore.downloadedUrls).toHaveLength(2);
 });
 
+it('keeps a file that failed to decode while it cannot be replaced', async () => {
+  const storage = createTestStorage();
+  const uri = await storage.media.fetchUri(getPhoto('a'));
+  setOffline(true);
+
+  await storage.media.discard(getPhoto('a'), uri);
+
+  expect(await listStoredImages(storage)).toEqual(['a-preview.jpg']);
+});
+
 it('counts a file that was written before the process could save the index', async () => {
   const { media, fileStore } = createTestStorage();
   await media.fetchUri(getPhoto('a'));

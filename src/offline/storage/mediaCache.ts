@@ -48,7 +48,7 @@ export class MediaCache {
   }
 
   /** Deletes `file` if it is the one at `failedUri`, so that the next display downloads it again. */
-  async discard(file: MediaFile, failedUri: string): Promise<void> {
+  async discard(file: Omit<MediaFile, 'kind'>, failedUri: string | undefined): Promise<void> {
     const name = getMediaName(file);
     // Offline, a file that failed to decode only for lack of memory could not be replaced.
     if (!onlineManager.isOnline()) return;
