@@ -5,6 +5,7 @@ from muras.accounts.codes import consume_code
 from muras.accounts.models import EmailCode, Role
 from muras.accounts.schemas import CodeVerification
 from muras.accounts.users import lock_user_by_email
+from muras.advisory_locks import acquire_transaction_lock
 from muras.media.models import Media
 from muras.media.references import delete_unreferenced_media
 from muras.reviews.models import PendingRatingUpdate, Review
@@ -17,6 +18,8 @@ async def delete_account(session: AsyncSession, email: str) -> bool:
     The rating and file work is recorded in the same transaction, so no outage can lose it.
     """
     await session.execute(delete(EmailCode).filter_by(email=email))
+    # Users who reported or blocked each other share rows, on which two deletions would deadlock.
+    await acquire_transaction_lock(session, "account_deletion")
     user = await lock_user_by_email(session, email)
     if user is None:
         return False

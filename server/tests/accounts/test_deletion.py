@@ -1,9 +1,12 @@
+from itertools import permutations
+
 from muras.accounts.models import User, UserSession
 from muras.favorites.models import Favorite
 from muras.media.models import Media
 from muras.reviews.models import Review, ReviewReport, UserBlock
 from tests.accounts.requests import log_in, sign_up
 from tests.concurrency import send_concurrently
+from tests.factories.accounts import create_headers, create_user
 from tests.factories.media import upload_image
 from tests.factories.reviews import build_review_body, create_favorite, create_report, create_review
 from tests.factories.rows import count_rows
@@ -69,3 +72,15 @@ def test_reviews_concurrent_with_the_deletion_leave_no_row(client, db, visitor_h
 
     assert set(send_concurrently(send_request, [*paths, "/me"])) <= {201, 204, 401}
     assert (count_rows(db, User), count_rows(db, Review)) == (0, 0)
+
+
+def test_users_who_reported_each_other_can_be_deleted_concurrently(client, db, settings, venue):
+    users = [create_user(db) for _ in range(6)]
+    reviews = {user: create_review(db, venue, user) for user in users}
+    for author, reporter in permutations(users, 2):
+        create_report(db, reviews[author], reporter)
+    all_headers = [create_headers(db, settings, user) for user in users]
+
+    statuses = send_concurrently(lambda headers: client.delete("/me", headers=headers), all_headers)
+
+    assert statuses == [204] * 6

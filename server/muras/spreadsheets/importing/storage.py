@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from muras.advisory_locks import acquire_transaction_lock
 from muras.content.kinds import ContentRecord
 from muras.content.records import add_record, change_record
 from muras.realtime.changes import announce_change
@@ -28,8 +29,7 @@ def split_into_batches(items: Sequence[ItemT]) -> Iterator[Sequence[ItemT]]:
 
 async def lock_imports(session: AsyncSession, layout: Layout) -> None:
     """Wait for other imports of this kind: two at once would both create the same new rows."""
-    lock_name = f"import:{layout.kind.entity_type}"
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
+    await acquire_transaction_lock(session, f"import:{layout.kind.entity_type}")
 
 
 async def load_records(
