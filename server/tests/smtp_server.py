@@ -21,7 +21,7 @@ class SmtpHandler(BaseRequestHandler):
     def handle_command(self, command, argument):
         if command == "EHLO":
             extension = "STARTTLS" if self.server.tls_context else "HELP"
-            self.send_reply(f"250-localhost\r\n250-AUTH PLAIN\r\n250 {extension}")
+            self.send_reply(f"250-localhost\r\n250-AUTH PLAIN\r\n250-SMTPUTF8\r\n250 {extension}")
         elif command == "STARTTLS":
             self.send_reply("220 continue")
             self.start_tls()
