@@ -58,6 +58,7 @@ scenario('favorites-error', async ({ page, app, network, t, visitor }) => {
 scenario('favorites-offline', async ({ page, app, network, t, visitor }) => {
   await app.open('/favorites', { session: visitor });
   await page.getByText(t('favorites.swipeHint')).waitFor();
+  await page.waitForLoadState('networkidle');
   await network.disconnect();
   await app.open('/favorites');
   await page.getByText(t('connection.offline')).waitFor();

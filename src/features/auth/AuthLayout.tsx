@@ -13,7 +13,7 @@ import { sizes } from '@/theme/tokens';
 const MARK_SIZE = 42;
 /** A short illustration keeps the top of its subject. */
 const ILLUSTRATION_POSITION = { top: '25%', left: '50%' };
-const MIN_ILLUSTRATION_HEIGHT = 150;
+const FADE_HEIGHT = 56;
 const MAX_ILLUSTRATION_HEIGHT = 330;
 
 export interface AuthLayoutProps {
@@ -41,7 +41,8 @@ export function AuthLayout({
   const bottomInset = useBottomInset();
   const paddingBottom = bottomPadding ?? bottomInset + sizes.floatingMargin;
   const freeHeight = useWindowDimensions().height - reservedHeight - paddingBottom;
-  const height = Math.min(Math.max(freeHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
+  const minHeight = topInset + sizes.navigationBar + sizes.touchTarget;
+  const height = Math.min(Math.max(freeHeight, minHeight), MAX_ILLUSTRATION_HEIGHT);
   return (
     <View className="flex-1 bg-background">
       <FormScrollView className="">
@@ -54,7 +55,7 @@ export function AuthLayout({
               style={StyleSheet.absoluteFill}
             />
           </View>
-          <EdgeFade edge="bottom" height="22%" />
+          <EdgeFade edge="bottom" height={FADE_HEIGHT} />
           <View className="h-navigationBar flex-row items-center px-floatingMargin">
             {barButton}
           </View>

@@ -57,7 +57,7 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
           value={venue.name}
           variant="heading3"
           color={isAvailable ? 'onSurface' : 'onSurfaceMuted'}
-          numberOfLines={2}
+          numberOfLines={3}
           className="self-stretch"
         />
         {isAvailable ? (
