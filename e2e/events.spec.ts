@@ -122,7 +122,7 @@ test('a range lists a running exhibition once, and no play of other days', async
 
   await pickRange(page, getDay(10), getDay(10));
 
-  await expect(findEvent(page, 'Felt Patterns')).toHaveText([/^Until \d+ /]);
+  await expect(findEvent(page, 'Felt Patterns')).toHaveText([/^Until \d+\s/]);
   await expect(findEvent(page, 'The Inspector')).toHaveCount(0);
 });
 

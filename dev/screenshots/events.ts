@@ -106,6 +106,17 @@ scenario('detail-cancelled', async ({ page, app, t }) => {
   await page.getByText(t('events.cancelled')).waitFor();
 });
 
+scenario('detail-offline', async ({ page, app, network, t }) => {
+  await app.open('/events');
+  await waitForEvents(page);
+  await network.disconnect();
+  await page
+    .getByRole('button', { name: /\d\d:\d\d/ })
+    .nth(1)
+    .tap();
+  await page.getByText(t('events.detailsNotSaved')).waitFor();
+});
+
 scenario('detail-loading', async ({ page, app, network }) => {
   await network.holdRequests(/^\/events\/.+/);
   await app.open(`/events/${await findSeededId('events')}`);

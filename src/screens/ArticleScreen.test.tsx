@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Article } from '@/api/generated/types.gen';
 import { useMapFiltersStore } from '@/stores/mapFilters';
 import { createPage, matchPath, mockApi } from '../../test/api';
 import { createArticle } from '../../test/factories/articles';
 import { createText, createVenueSummary } from '../../test/factories/venues';
 import { renderApp } from '../../test/render';
+import { pressButton } from '../../test/userActions';
 
 async function renderArticle(overrides: Partial<Article>) {
   const article = createArticle('Article title', overrides);
@@ -66,13 +67,13 @@ describe("a region's article", () => {
   });
 
   it('lists the remaining venues on Show more', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Show more' }));
+    await pressButton('Show more');
 
     expect(listVenueNames()).toHaveLength(6);
   });
 
   it('opens the map on the region', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Show on the map' }));
+    await pressButton('Show on the map');
 
     expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
     expect(useMapFiltersStore.getState().region).toBe('naryn');

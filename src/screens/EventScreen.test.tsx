@@ -5,6 +5,7 @@ import { createErrorBody, matchPath, mockApi } from '../../test/api';
 import { installFakeClock } from '../../test/clock';
 import { createEvent } from '../../test/factories/events';
 import { renderApp } from '../../test/render';
+import { pressButton } from '../../test/userActions';
 
 installFakeClock('2027-01-15T09:00:00+06:00');
 
@@ -21,7 +22,7 @@ async function renderEvent(overrides: Partial<Event> = {}) {
 }
 
 function addToCalendar() {
-  return userEvent.press(screen.getByRole('button', { name: 'Add to calendar' }));
+  return pressButton('Add to calendar');
 }
 
 it('shows the time, price, age limit, venue and description', async () => {
@@ -64,7 +65,7 @@ it('shares the title, date and venue with a deep link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderEvent();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(share).toHaveBeenCalledWith({
     message: `Komuz Evening · 16\u00a0January · 10:00 · History Museum\nmuras://events/${EVENT_ID}`,

@@ -10,6 +10,7 @@ import {
 } from '../../test/eventsScreen';
 import { grantLocation } from '../../test/expoLocation';
 import { createEventSummary, createExhibition } from '../../test/factories/events';
+import { pressButton } from '../../test/userActions';
 
 installFakeClock('2027-01-11T09:00:00+06:00');
 
@@ -76,7 +77,7 @@ it('resets the filters from the empty state', async () => {
   await renderEvents([paidSaturdayEvent]);
   await toggleChip('Free only');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Reset filters' }));
+  await pressButton('Reset filters');
 
   expect(await screen.findByText('Swan Lake')).toBeOnTheScreen();
 });
@@ -107,7 +108,7 @@ it('limits the end picker to 366 days from the start', async () => {
   await openFilterSheet();
   pickDateTime('From', '2027-01-16');
 
-  await userEvent.press(screen.getByRole('button', { name: /^To: / }));
+  await pressButton(/^To: /);
 
   expect(getDatePicker().props).toMatchObject({
     minimumDay: '2027-01-16',
@@ -120,7 +121,7 @@ it('disables the radius without location, with a hint that leads to the permissi
   await openFilterSheet();
   expect(screen.getByRole('radio', { name: '5 km' })).toBeDisabled();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Allow' }));
+  await pressButton('Allow');
 
   expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
 });
@@ -129,7 +130,7 @@ it('leaves Nearby off when the user declines location', async () => {
   await renderEvents();
 
   await toggleChip('Nearby');
-  await userEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+  await pressButton('Not now');
 
   expect(screen.getByRole('switch', { name: 'Nearby' })).not.toBeChecked();
 });

@@ -1,6 +1,13 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { FlatList, RefreshControl } from 'react-native';
-import { createPage, getRequests, matchPath, mockApi, setOffline } from '../../test/api';
+import {
+  createErrorBody,
+  createPage,
+  getRequests,
+  matchPath,
+  mockApi,
+  setOffline,
+} from '../../test/api';
 import { installFakeClock, resumeAppAt } from '../../test/clock';
 import {
   getLastEventQuery,
@@ -10,6 +17,7 @@ import {
 } from '../../test/eventsScreen';
 import { emitFix, grantLocation } from '../../test/expoLocation';
 import { createEventSummary, createExhibition } from '../../test/factories/events';
+import { pressButton } from '../../test/userActions';
 
 installFakeClock('2027-01-11T09:00:00+06:00');
 
@@ -65,7 +73,7 @@ it('loads the next page of days', async () => {
   mockEvents({ scheduled });
   await renderEventsTab();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Show more' }));
+  await pressButton('Show more');
 
   expect(await screen.findByText('51 events')).toBeOnTheScreen();
 });
@@ -103,6 +111,15 @@ it('refreshes the days and the On now row on a pull', async () => {
 
   expect(await screen.findByText('Jazz')).toBeOnTheScreen();
   expect(await screen.findByText('Felt')).toBeOnTheScreen();
+});
+
+it('does not show a listed event that has been withdrawn since', async () => {
+  await renderConcert();
+  mockApi.onGet(matchPath(`/events/${concert.id}`)).reply(404, createErrorBody('not_found'));
+
+  await pressButton(/Komuz Evening/);
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
 it('loads the list on Retry after a server error', async () => {
@@ -174,6 +191,17 @@ describe('offline', () => {
 
     expect(await screen.findByText('Late Play')).toBeOnTheScreen();
     expect(screen.queryByText('Komuz Evening')).not.toBeOnTheScreen();
+  });
+
+  it('opens an event that was never viewed with what the list knows', async () => {
+    await renderConcert();
+    setOffline(true);
+
+    await pressButton(/Komuz Evening/);
+
+    expect(await screen.findByText(/aren’t saved on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText('Saturday, 10:00–12:00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Route' })).toBeOnTheScreen();
   });
 
   it('answers a filter with "Needs connection"', async () => {

@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getRequests, matchPath, mockApi } from '../../test/api';
 import { installFakeClock } from '../../test/clock';
 import { mockEvents } from '../../test/eventsScreen';
 import { createEventSummary, createExhibition } from '../../test/factories/events';
 import { createVenue } from '../../test/factories/venues';
 import { renderApp } from '../../test/render';
+import { pressButton } from '../../test/userActions';
 
 installFakeClock('2027-01-11T09:00:00+06:00');
 
@@ -27,7 +28,7 @@ it("opens all of a venue's events by day", async () => {
   mockEvents({ scheduled: [createExhibition('Felt'), createEventSummary('Jazz')] });
   await renderApp('Venue', { venueId: venue.id });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'All 2' }));
+  await pressButton('All 2');
 
   expect(await screen.findByRole('heading', { name: /^Saturday/ })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'On now' })).toBeOnTheScreen();

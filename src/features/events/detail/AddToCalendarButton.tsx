@@ -4,22 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import type { CalendarEntry } from '@/adapters/calendar';
 import { useAdapters } from '@/adapters/context';
-import type { Event } from '@/api/generated/types.gen';
 import { APP_LINK_PREFIX } from '@/components/links/shareLink';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/toast';
 import { useLocalize } from '@/i18n/localize';
+import type { KnownEvent } from './useEvent';
 
-export function AddToCalendarButton({ event }: { event: Event }): ReactNode {
+export function AddToCalendarButton({ event }: { event: KnownEvent }): ReactNode {
   const { t } = useTranslation();
   const { calendar } = useAdapters();
   const localize = useLocalize();
   const [isOpening, setIsOpening] = useState(false);
 
   function createEntry(): CalendarEntry {
-    const placeParts = [event.venue.name, event.venue.address].map(part => localize(part).text);
+    const placeParts = [event.venue.name, event.venue.address].map(
+      part => part && localize(part).text,
+    );
     const noteParts = [
-      localize(event.description).text,
+      event.description && localize(event.description).text,
       event.ticketUrl,
       `${APP_LINK_PREFIX}events/${event.id}`,
     ];

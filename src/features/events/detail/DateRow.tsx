@@ -8,7 +8,7 @@ import { getBishkekDay, getBishkekTime, type Day } from '@/i18n/bishkekTime';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
 import { capitalizeText, useEventFormat } from '../eventFormat';
 import { getLastDay, isMultiDay, type EventSpan } from '../eventTime';
-import { TimeZoneNotice } from '../TimeZoneNotice';
+import { TimeZoneNote } from '../TimeZoneNote';
 
 function DateTile({ day }: { day: Day }): ReactNode {
   const { formatShortMonth } = useFormat();
@@ -51,7 +51,7 @@ export function DateRow({ event, now }: { event: EventSpan; now: Date }): ReactN
       };
   return (
     <ListRow leading={<DateTile day={firstDay} />} {...texts}>
-      <TimeZoneNotice now={now} />
+      <TimeZoneNote now={now} />
     </ListRow>
   );
 }

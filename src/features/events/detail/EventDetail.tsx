@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Event } from '@/api/generated/types.gen';
-import { ContentText } from '@/components/ContentText';
 import { HeroScreen } from '@/components/hero/HeroScreen';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { RouteButton } from '@/components/links/RouteButton';
@@ -18,11 +16,17 @@ import { AddToCalendarButton } from './AddToCalendarButton';
 import { DateRow } from './DateRow';
 import { EventHeading } from './EventHeading';
 import { TicketRow } from './TicketRow';
+import type { KnownEvent } from './useEvent';
 import { VenueLinkRow } from './VenueLinkRow';
 
 export const POSTER_HEIGHT = 470;
 
-export function EventDetail({ event }: { event: Event }): ReactNode {
+interface EventDetailProps {
+  event: KnownEvent;
+  description: ReactNode;
+}
+
+export function EventDetail({ event, description }: EventDetailProps): ReactNode {
   const now = useNow();
   const localize = useLocalize();
   const { formatDayRange } = useFormat();
@@ -62,7 +66,7 @@ export function EventDetail({ event }: { event: Event }): ReactNode {
           <VenueLinkRow venue={event.venue} />
           {canAttend && event.ticketUrl ? <TicketRow url={event.ticketUrl} /> : null}
         </Group>
-        <ContentText value={event.description} variant="article" color="onSurfaceVariant" />
+        {description}
       </View>
     </HeroScreen>
   );

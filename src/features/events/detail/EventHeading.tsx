@@ -2,7 +2,6 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Event } from '@/api/generated/types.gen';
 import { getTitleVariant } from '@/components/hero/titleVariant';
 import { EventCategoryLabel } from '@/components/TypeLabel';
 import { Badge } from '@/components/ui/Badge';
@@ -10,8 +9,9 @@ import { useLocalize } from '@/i18n/localize';
 import { useEventFormat } from '../eventFormat';
 import { hasEnded } from '../eventTime';
 import { EventTitle } from '../EventTitle';
+import type { KnownEvent } from './useEvent';
 
-export function EventHeading({ event, now }: { event: Event; now: Date }): ReactNode {
+export function EventHeading({ event, now }: { event: KnownEvent; now: Date }): ReactNode {
   const { t } = useTranslation();
   const { formatAdmission } = useEventFormat();
   const title = useLocalize()(event.title).text;
@@ -28,7 +28,7 @@ export function EventHeading({ event, now }: { event: Event; now: Date }): React
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <EventCategoryLabel category={event.category} />
         <View className="flex-row gap-1.5">
-          {event.ageLimit !== null && (
+          {typeof event.ageLimit === 'number' && (
             <Badge label={t('events.ageLimit', { age: event.ageLimit })} />
           )}
           {renderAdmissionBadge()}

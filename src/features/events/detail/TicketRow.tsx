@@ -2,22 +2,18 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatWebsite } from '@/components/links/formatWebsite';
 import { openLink } from '@/components/links/openLink';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { IconTile } from './IconTile';
 
 export function TicketRow({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <ListRow
       role="link"
-      leading={
-        <View className="h-12 w-12 items-center justify-center rounded-tile bg-accentSurface">
-          <Icon icon={Ticket} size="large" color="accentLight" />
-        </View>
-      }
+      leading={<IconTile icon={Ticket} />}
       title={t('events.tickets')}
       subtitle={formatWebsite(url).split('/')[0]}
       trailing={<Icon icon={ExternalLink} size="compact" color="onSurfaceMuted" />}

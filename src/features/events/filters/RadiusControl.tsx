@@ -7,7 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { useRequestLocation } from '@/components/useRequestLocation';
 import { useFormat } from '@/i18n/useFormat';
 import { useCoordinates } from '@/stores/location';
-import { Notice } from '../Notice';
+import { ActionNote } from '../ActionNote';
 import { RADIUS_OPTIONS_KM } from './eventFilters';
 import { updateFilters } from './filterStore';
 
@@ -37,11 +37,11 @@ export function RadiusControl({ value }: { value: number | null }): ReactNode {
         onChange={radiusKm => updateFilters({ radiusKm })}
       />
       {isDisabled && (
-        <Notice
+        <ActionNote
           icon={LocateOff}
-          iconColor="warning"
           text={t('events.filters.locationHint')}
-          action={{ label: t('events.filters.allowLocation'), onPress: enableLocation }}
+          actionLabel={t('events.filters.allowLocation')}
+          onPress={enableLocation}
         />
       )}
     </View>

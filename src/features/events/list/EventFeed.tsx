@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoadError } from '@/components/LoadError';
 import { useTabListPadding } from '@/components/ui/insets';
+import { Note } from '@/components/ui/Note';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -14,8 +15,7 @@ import { useIsOffline } from '@/offline/connectivity';
 import { useLocationStore } from '@/stores/location';
 import { resolveDayRange } from '../filters/dayRange';
 import { hasActiveFilters, type EventFilters } from '../filters/eventFilters';
-import { Notice } from '../Notice';
-import { RetryNotice } from '../RetryNotice';
+import { RetryNote } from '../RetryNote';
 import { NoEventsState } from './NoEventsState';
 import { ScheduleList } from './ScheduleList';
 import { useEventFeed } from './useEventFeed';
@@ -66,14 +66,19 @@ export function EventFeed({ filters, now, onChangeDates }: EventFeedProps): Reac
       bottomPadding={bottomPadding}
       emptyState={renderEmptyState()}
       footer={renderFooter()}
-      notices={
+      notes={
         <>
-          {isOffline && <Notice icon={WifiOff} text={t('events.filters.offline')} />}
+          {isOffline && <Note className="py-1" icon={WifiOff} text={t('events.filters.offline')} />}
           {filters.radiusKm !== null && !hasFix && (
-            <Notice icon={LocateFixed} iconColor="warning" text={t('map.location.searching')} />
+            <Note
+              className="py-1"
+              icon={LocateFixed}
+              color="warning"
+              text={t('map.location.searching')}
+            />
           )}
           {ongoingPages.isLoadingError && schedule.rows.length > 0 && (
-            <RetryNotice text={t('events.ongoingLoadFailed')} onRetry={ongoingPages.refetch} />
+            <RetryNote text={t('events.ongoingLoadFailed')} onRetry={ongoingPages.refetch} />
           )}
         </>
       }

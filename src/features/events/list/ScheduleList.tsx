@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getBishkekDay } from '@/i18n/bishkekTime';
 import { sizes } from '@/theme/tokens';
 import { EventCarousel } from '../EventCarousel';
-import { TimeZoneNotice } from '../TimeZoneNotice';
+import { TimeZoneNote } from '../TimeZoneNote';
 import type { EventPages } from '../useEventPages';
 import { DayHeader } from './DayHeader';
 import { EventRow } from './EventRow';
@@ -22,7 +22,7 @@ interface ScheduleListProps {
   scheduledPages: EventPages;
   ongoingPages: EventPages;
   refetch?: () => Promise<unknown>;
-  notices?: ReactNode;
+  notes?: ReactNode;
   emptyState: ReactElement;
   footer?: ReactElement;
   bottomPadding: number;
@@ -35,7 +35,7 @@ export function ScheduleList({
   scheduledPages,
   ongoingPages,
   refetch,
-  notices,
+  notes,
   emptyState,
   footer,
   bottomPadding,
@@ -79,8 +79,8 @@ export function ScheduleList({
       }}
       ListHeaderComponent={
         <View className="pt-1">
-          {notices}
-          {!isEmpty && <TimeZoneNotice now={now} />}
+          {notes}
+          {!isEmpty && <TimeZoneNote now={now} />}
           {ongoingEvents.length > 0 && (
             <View className="-mx-screenMargin pb-1">
               <SectionHeader title={t('events.onNow')} className="px-screenMargin" />

@@ -8,8 +8,8 @@ import { useNow } from '@/components/useNow';
 import { getBishkekDay } from '@/i18n/bishkekTime';
 import { EventCarousel } from '../EventCarousel';
 import { hasEnded } from '../eventTime';
-import { RetryNotice } from '../RetryNotice';
-import { TimeZoneNotice } from '../TimeZoneNotice';
+import { RetryNote } from '../RetryNote';
+import { TimeZoneNote } from '../TimeZoneNote';
 import { useEventPages } from '../useEventPages';
 
 /** A full-width section with a venue's next events. Most venues have none, and then it is absent. */
@@ -23,7 +23,7 @@ export function VenueEvents({ venueId }: { venueId: string }): ReactNode {
   if (pages.isLoadingError) {
     return (
       <View className="px-screenMargin">
-        <RetryNotice text={t('events.loadFailed')} onRetry={pages.refetch} />
+        <RetryNote text={t('events.loadFailed')} onRetry={pages.refetch} />
       </View>
     );
   }
@@ -45,7 +45,7 @@ export function VenueEvents({ venueId }: { venueId: string }): ReactNode {
       />
       <EventCarousel isVenueHidden events={events} today={getBishkekDay(now)} />
       <View className="px-screenMargin">
-        <TimeZoneNotice now={now} />
+        <TimeZoneNote now={now} />
       </View>
     </View>
   );

@@ -2,18 +2,13 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '@/offline/connectivity';
-import { Notice } from './Notice';
+import { ActionNote } from './ActionNote';
 
 /** Reports a section that failed to load. Offline, the banner explains it and it reloads itself. */
-export function RetryNotice({ text, onRetry }: { text: string; onRetry: () => void }): ReactNode {
+export function RetryNote({ text, onRetry }: { text: string; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   if (useIsOffline()) return null;
   return (
-    <Notice
-      icon={CloudAlert}
-      iconColor="warning"
-      text={text}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-    />
+    <ActionNote icon={CloudAlert} text={text} actionLabel={t('common.retry')} onPress={onRetry} />
   );
 }

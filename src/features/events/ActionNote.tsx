@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Note } from '@/components/ui/Note';
+import { TextButton } from '@/components/ui/TextButton';
+
+interface ActionNoteProps {
+  icon: LucideIcon;
+  text: string;
+  actionLabel: string;
+  onPress: () => void;
+}
+
+/** A note beside the action that resolves it. */
+export function ActionNote({ icon, text, actionLabel, onPress }: ActionNoteProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Note icon={icon} text={text} className="flex-1" />
+      <TextButton label={actionLabel} onPress={onPress} />
+    </View>
+  );
+}
