@@ -25,14 +25,13 @@ export function useLocate(
   const { t } = useTranslation();
   const coordinates = useCoordinates();
   const requestLocation = useRequestLocation();
-  const waitReasonRef = useRef<'startup' | 'request' | null>(
-    isLocatingAtStartup ? 'startup' : null,
-  );
+  const waitReasonRef = useRef<'startup' | 'request' | null>('startup');
 
   function reportFix(fix: Coordinates): void {
     const reason = waitReasonRef.current;
     waitReasonRef.current = null;
-    if (reason && isNearKyrgyzstan(fix)) onLocated(fix);
+    const isExpected = reason === 'request' || (reason === 'startup' && isLocatingAtStartup);
+    if (isExpected && isNearKyrgyzstan(fix)) onLocated(fix);
     else if (reason === 'request') showToast(t('map.location.abroad'), { icon: LocateFixed });
   }
 

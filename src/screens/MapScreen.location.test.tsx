@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
+import { showRegionOnMap } from '@/stores/mapFilters';
 import { emitFix, grantLocation, mockDevice } from '../../test/expoLocation';
 import { getMap, renderMapScreen } from '../../test/mapScreen';
 import { pressButton } from '../../test/userActions';
@@ -51,6 +52,15 @@ describe('at startup', () => {
     act(() => emitFix(OSH));
 
     expect(getMap()).toHaveAccessibilityValue(BISHKEK_CAMERA);
+  });
+
+  it('prefers a region chosen beforehand to a fix', async () => {
+    grantLocation(OSH);
+    showRegionOnMap('naryn');
+
+    await renderMapScreen();
+
+    expect(getMap()).toHaveAccessibilityValue({ text: '40.8231, 75.2887, zoom 15' });
   });
 
   it('ignores a fix that arrives after a venue was selected', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { useDeferredFocus } from '@/features/map/deferredState';
 import { areInseparable, frameCluster } from '@/features/map/framing';
 import { VenueSheet } from '@/features/map/list/VenueSheet';
 import { LocateButton } from '@/features/map/LocateButton';
@@ -15,8 +16,9 @@ import { VenueMap } from '@/features/map/VenueMap';
 
 export function MapScreen(): ReactNode {
   const navigation = useNavigation();
+  const isFocused = useDeferredFocus();
   const results = useVenueResults();
-  const panel = useMapPanel(results);
+  const panel = useMapPanel(results, isFocused);
   const layout = useMapLayout(panel.selectedVenue !== undefined);
   const { camera, moveCamera, locate } = useMapCamera(results, layout.visibleSize);
 
@@ -49,6 +51,7 @@ export function MapScreen(): ReactNode {
         selectedVenue={panel.selectedVenue}
         camera={camera}
         padding={layout.padding}
+        isFocused={isFocused}
         onVenuePress={selectVenue}
         onClusterPress={openCluster}
         onBackgroundPress={panel.close}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker, MapPadding } from '@/adapters/map';
@@ -20,6 +19,7 @@ interface VenueMapProps {
   selectedVenue: VenueSummary | undefined;
   camera: Camera;
   padding: MapPadding;
+  isFocused: boolean;
   onVenuePress: (venue: VenueSummary, zoom: number) => void;
   onClusterPress: (venues: VenueSummary[], zoom: number) => void;
   onBackgroundPress: () => void;
@@ -92,7 +92,7 @@ export function VenueMap(props: VenueMapProps): ReactNode {
           : null
       }
       userCoordinates={useCoordinates()}
-      isFocused={useIsFocused()}
+      isFocused={props.isFocused}
       onZoomChange={setZoom}
       onPress={props.onBackgroundPress}
     />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useLocate } from '@/components/useLocate';
 import type { Camera, Size } from '@/geo/camera';
 import { BISHKEK } from '@/geo/kyrgyzstan';
@@ -15,28 +15,32 @@ interface MapCamera {
 
 /** Starts on Bishkek, then follows the user's position, the chosen region and search results. */
 export function useMapCamera(results: VenueResults, visibleSize: Size): MapCamera {
+  const { venues, filters, isPending } = results;
+  const { regionChoiceCount } = filters;
   const [camera, setCamera] = useState(INITIAL_CAMERA);
-  const { locate, cancelLocate } = useLocate(center => setCamera({ center, zoom: STREET_ZOOM }));
+  const [framed, setFramed] = useState({ regionChoiceCount: 0, searchText: '' });
+
+  const isRegionNew = regionChoiceCount !== framed.regionChoiceCount;
+  if (
+    !isPending &&
+    !results.failedQuery &&
+    (isRegionNew || results.searchText !== framed.searchText)
+  ) {
+    setFramed({ regionChoiceCount, searchText: results.searchText });
+    // Clearing the search leaves the map where it is.
+    const shouldFrame = (isRegionNew || results.searchText !== '') && venues.length > 0;
+    if (shouldFrame) setCamera(framePositions(venues, visibleSize));
+  }
+
+  const { locate, cancelLocate } = useLocate(
+    center => setCamera({ center, zoom: STREET_ZOOM }),
+    camera === INITIAL_CAMERA && regionChoiceCount === 0,
+  );
 
   function moveCamera(target: Camera): void {
     cancelLocate();
     setCamera(target);
   }
-
-  const frameResults = useEffectEvent(() => {
-    if (results.venues.length > 0) moveCamera(framePositions(results.venues, visibleSize));
-  });
-
-  const { hasCatalog } = results;
-  const { regionChoiceCount } = results.filters;
-  useEffect(() => {
-    if (regionChoiceCount > 0 && hasCatalog) frameResults();
-  }, [regionChoiceCount, hasCatalog]);
-
-  const answeredText = results.isPending ? '' : results.searchText;
-  useEffect(() => {
-    if (answeredText) frameResults();
-  }, [answeredText]);
 
   return { camera, moveCamera, locate };
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
@@ -28,7 +27,10 @@ export interface MapPanel {
 }
 
 /** Holds what is open over the lower part of the map: a list, a preview card or nothing. */
-export function useMapPanel({ venues, hasCatalog, isPending }: VenueResults): MapPanel {
+export function useMapPanel(
+  { venues, hasCatalog, isPending }: VenueResults,
+  isFocused: boolean,
+): MapPanel {
   const [chosenState, setState] = useState<PanelState | null>(null);
   // With no venues to draw, the list opens by itself to say why.
   const state = chosenState ?? (hasCatalog || isPending ? CLOSED : { kind: 'list' });
@@ -51,7 +53,7 @@ export function useMapPanel({ venues, hasCatalog, isPending }: VenueResults): Ma
     openWithoutKeyboard(CLOSED);
   }
 
-  useAndroidBackHandler(useIsFocused() && (isListOpen || selectedVenue !== undefined), close);
+  useAndroidBackHandler(isFocused && (isListOpen || selectedVenue !== undefined), close);
 
   return {
     selectedVenue,

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { listVenuesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { VenueSummary } from '@/api/generated/types.gen';
-import { useMapFiltersStore, type MapFiltersState } from '@/stores/mapFilters';
+import type { MapFiltersState } from '@/stores/mapFilters';
+import { useDeferredFilters } from './deferredState';
 import { matchVenues } from './search/matchVenues';
 import { useServerSearch } from './search/useServerSearch';
 
@@ -28,8 +29,7 @@ export interface VenueResults {
 export function useVenueResults(): VenueResults {
   const catalogQuery = useQuery(listVenuesOptions());
   const catalog = catalogQuery.data?.items ?? NO_VENUES;
-  // The chips and the search field repaint first; the markers and the list follow.
-  const filters = useDeferredValue(useMapFiltersStore());
+  const filters = useDeferredFilters();
   const { type, region } = filters;
   const searchText = filters.searchText.trim();
   const search = useServerSearch({ searchText, type, region });

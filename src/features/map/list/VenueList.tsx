@@ -1,6 +1,5 @@
-import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
@@ -15,17 +14,17 @@ import type { VenueResults } from '../useVenueResults';
 import { sortByDistance } from './sortByDistance';
 import { VenueListPlaceholder } from './VenueListPlaceholder';
 
-/** By default, FlashList would scroll after the first visible row when the filters move it. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
+/** A small window keeps a keystroke cheap, because each one replaces every row. */
+const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 4, windowSize: 3 };
 
 interface RowProps {
   venue: VenueSummary;
   onPress: (venue: VenueSummary) => void;
 }
 
-function Row(props: RowProps): ReactNode {
+const Row = memo(function Row(props: RowProps): ReactNode {
   return <VenueRow {...props} distanceKm={useDistanceKm(props.venue)} />;
-}
+});
 
 interface VenueListProps {
   venues: VenueSummary[];
@@ -36,8 +35,7 @@ interface VenueListProps {
 /** Lists `venues` nearest first; the server's search results keep their rank. */
 export function VenueList({ venues, results, onVenuePress }: VenueListProps): ReactNode {
   const { t } = useTranslation();
-  const renderScrollComponent = useBottomSheetScrollableCreator();
-  const listRef = useRef<FlashListRef<VenueSummary>>(null);
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
   const paddingBottom = useTabListPadding();
   const origin = useCoordinates() ?? BISHKEK;
   const { isRanked } = results;
@@ -52,15 +50,14 @@ export function VenueList({ venues, results, onVenuePress }: VenueListProps): Re
 
   return (
     <View role="region" aria-label={t('map.list.label')} className="flex-1">
-      <FlashList
+      <BottomSheetFlatList
+        {...WINDOW_PROPS}
         ref={listRef}
         data={rows}
         keyExtractor={venue => venue.id}
         renderItem={({ item }) => <Row venue={item} onPress={onVenuePress} />}
-        renderScrollComponent={renderScrollComponent}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<VenueListPlaceholder results={results} />}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom }}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapMarker } from '@/adapters/map';
 import type { VenueType } from '@/api/generated/types.gen';
@@ -15,7 +15,12 @@ export function getVenueMarkerAnchor(hasLabel: boolean): MapMarker['anchor'] {
   return { x: 0.5, y: hasLabel ? sizes.touchTarget / 2 / LABELED_HEIGHT : 0.5 };
 }
 
-export function VenueMarker({ type, label }: { type: VenueType; label: string | null }): ReactNode {
+interface VenueMarkerProps {
+  type: VenueType;
+  label: string | null;
+}
+
+export const VenueMarker = memo(function VenueMarker({ type, label }: VenueMarkerProps): ReactNode {
   const { icon, color } = venueTypeStyles[type];
   return (
     <View className="items-center" style={label ? styles.labeled : null}>
@@ -42,7 +47,7 @@ export function VenueMarker({ type, label }: { type: VenueType; label: string | 
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   labeled: { maxWidth: MAX_LABEL_SIZE.width, height: LABELED_HEIGHT },

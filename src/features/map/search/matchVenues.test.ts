@@ -17,6 +17,7 @@ it.each([
   ['галерея "100', ['Галерея «100%»']],
   ['%', ['Галерея «100%»']],
   ['.*', []],
+  ['(\\[', []],
   ['tash театр', []],
 ])('finds for %j the venues %j', (text, expectedNames) => {
   expect(matchVenues(venues, text).map(venue => venue.name.ru)).toEqual(expectedNames);

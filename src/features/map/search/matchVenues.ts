@@ -1,31 +1,25 @@
 import type { VenueSummary } from '@/api/generated/types.gen';
 
-const LETTER_FOLDS: Record<string, string> = { ң: 'н', ө: 'о', ү: 'у', ё: 'е', ö: 'o', ü: 'u' };
-const FOLDED_LETTERS = /[ңөүёöü]/g;
-const SEPARATORS = /[ \-–—«»"“”'’.,]+/;
+/** Letters that stand for each other, because many keyboards lack the Kyrgyz ones. */
+const EQUIVALENT_LETTERS = ['нң', 'оө', 'уү', 'её', 'oö', 'uü'];
+const SEPARATOR = /[\s\-–—«»"“”'’.,]/;
 
-const searchKeys = new WeakMap<VenueSummary, string>();
-
-function splitIntoWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .replace(FOLDED_LETTERS, letter => LETTER_FOLDS[letter] ?? letter)
-    .split(SEPARATORS)
-    .filter(Boolean);
+function createLetterPattern(letter: string): string {
+  const equivalents = EQUIVALENT_LETTERS.find(letters => letters.includes(letter));
+  return equivalents ? `[${equivalents}]` : letter.replace(/[\\^$*+?()[\]{}|]/, '\\$&');
 }
 
-/** Returns all three names without separators, so that `ташрабат` matches «Таш-Рабат». */
-function getSearchKey(venue: VenueSummary): string {
-  let key = searchKeys.get(venue);
-  if (key === undefined) {
-    key = splitIntoWords(Object.values(venue.name).join('\n')).join('');
-    searchKeys.set(venue, key);
-  }
-  return key;
+/** Allows separators between the letters, so that `ташрабат` matches «Таш-Рабат». */
+function createWordPattern(word: string): RegExp {
+  return new RegExp([...word].map(createLetterPattern).join(`${SEPARATOR.source}*`), 'i');
 }
 
 /** The search that needs no server: keeps the venues whose names contain every word of `text`. */
 export function matchVenues(venues: readonly VenueSummary[], text: string): VenueSummary[] {
-  const words = splitIntoWords(text);
-  return venues.filter(venue => words.every(word => getSearchKey(venue).includes(word)));
+  const patterns = text.toLowerCase().split(SEPARATOR).filter(Boolean).map(createWordPattern);
+  return venues.filter(({ name }) =>
+    patterns.every(
+      pattern => pattern.test(name.ru) || pattern.test(name.ky) || pattern.test(name.en),
+    ),
+  );
 }
