@@ -4,6 +4,7 @@ import { createVisitor } from './support/factories/accounts';
 import { createVenue } from './support/factories/content';
 import { createReview, reportReview } from './support/factories/reviews';
 import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/visibleText';
 
 const SPAM_TEXT = 'Cheapest rides in town, message me!';
 
@@ -23,7 +24,7 @@ test('acceptance 12: hiding a review with 3 reports removes it and recomputes th
   await reportReview(review, ['spam', 'spam', 'other']);
   const reader = await createVisitor();
   await app.open(`/venues/${review.venueId}`, { session: reader });
-  await expect(page.getByText('3.0 · 2 reviews')).toBeVisible();
+  await expect(getVisibleText(page, '3.0 · 2 reviews')).toBeVisible();
   await expect(page.getByText(SPAM_TEXT)).toBeVisible();
 
   await app.open('/editor/moderation', { session: editor });
@@ -31,7 +32,7 @@ test('acceptance 12: hiding a review with 3 reports removes it and recomputes th
   await expect(page.getByText('All caught up')).toBeVisible();
 
   await app.open(`/venues/${review.venueId}`, { session: reader });
-  await expect(page.getByText('5.0 · 1 review')).toBeVisible();
+  await expect(getVisibleText(page, '5.0 · 1 review')).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(1);
   await expect(page.getByText(SPAM_TEXT)).toBeHidden();
 });
@@ -45,7 +46,7 @@ test('restores a hidden review to the rating', async ({ page, app, editor }) => 
   await expect(page.getByText('No hidden reviews')).toBeVisible();
 
   await app.open(`/venues/${review.venueId}`);
-  await expect(page.getByText('3.0 · 2 reviews')).toBeVisible();
+  await expect(getVisibleText(page, '3.0 · 2 reviews')).toBeVisible();
 });
 
 test('queues a review that a reader reports in the app', async ({ page, app, editor }) => {

@@ -4,6 +4,7 @@ import { createImageFile } from './support/factories/images';
 import { createReview } from './support/factories/reviews';
 import { expect, test } from './support/fixtures';
 import { addPhotos, fillReview, submitReview } from './support/reviewEditor';
+import { submitSignIn } from './support/signIn';
 
 const TEXT = 'The nomad hall is a marvel.';
 
@@ -57,9 +58,7 @@ test('publishes the review after the sign-in that a revoked session asks for', a
   await createApiClient(visitor).post('/auth/logout');
 
   await submitReview(page);
-  await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(visitor.email);
-  await page.getByLabel('Password', { exact: true }).fill(visitor.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).tap();
+  await submitSignIn(page, visitor);
 
   await expect(page.getByRole('article')).toContainText(TEXT);
 });

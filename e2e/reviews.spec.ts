@@ -4,6 +4,7 @@ import { createImageFile } from './support/factories/images';
 import { createReview } from './support/factories/reviews';
 import { expect, test } from './support/fixtures';
 import { addPhotos, fillReview, submitReview } from './support/reviewEditor';
+import { getVisibleText } from './support/visibleText';
 
 test('acceptance 7: a review of 5 characters is blocked with a minimum-length error', async ({
   page,
@@ -20,7 +21,7 @@ test('acceptance 7: a review of 5 characters is blocked with a minimum-length er
 
   await expect(page.getByRole('alert')).toHaveText('At least 10 characters');
   await app.open(`/venues/${venue.id}`);
-  await expect(page.getByText('No reviews yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No reviews yet')).toBeVisible();
 });
 
 test('acceptance 8: a review with 2 photos is listed first and updates the rating', async ({
@@ -32,7 +33,7 @@ test('acceptance 8: a review with 2 photos is listed first and updates the ratin
   const venue = await createVenue(editor);
   await createReview(await createVisitor(), venue.id, { rating: 2 });
   await app.open(`/venues/${venue.id}`, { session: visitor });
-  await expect(page.getByText('2.0 · 1 review')).toBeVisible();
+  await expect(getVisibleText(page, '2.0 · 1 review')).toBeVisible();
   await page.getByRole('button', { name: 'Write review' }).tap();
 
   await fillReview(page, '5 stars', 'The nomad hall is a marvel.');
@@ -44,7 +45,7 @@ test('acceptance 8: a review with 2 photos is listed first and updates the ratin
   await expect(firstReview).toContainText('The nomad hall is a marvel.');
   await expect(firstReview.getByRole('img', { name: 'Rated 5 out of 5' })).toBeVisible();
   await expect(firstReview.getByRole('button', { name: /^Photo/ }).locator('img')).toHaveCount(2);
-  await expect(page.getByText('3.5 · 2 reviews')).toBeVisible();
+  await expect(getVisibleText(page, '3.5 · 2 reviews')).toBeVisible();
 });
 
 test('shows an average of 4.3 for the ratings 4, 4, 4 and 5', async ({ page, app, editor }) => {
@@ -54,7 +55,7 @@ test('shows an average of 4.3 for the ratings 4, 4, 4 and 5', async ({ page, app
 
   await app.open(`/venues/${venue.id}/reviews`);
 
-  await expect(page.getByText('4.3', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, '4.3')).toBeVisible();
 });
 
 test('edits the existing review on a second attempt', async ({ page, app, editor, visitor }) => {
@@ -68,7 +69,7 @@ test('edits the existing review on a second attempt', async ({ page, app, editor
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
 
   await expect(page.getByRole('article')).toContainText('Two halls were closed.');
-  await expect(page.getByText('3.0 · 1 review')).toBeVisible();
+  await expect(getVisibleText(page, '3.0 · 1 review')).toBeVisible();
 });
 
 test('returns to an unrated venue after deleting the review', async ({
@@ -83,7 +84,7 @@ test('returns to an unrated venue after deleting the review', async ({
   await page.getByRole('button', { name: 'Edit review' }).tap();
 
   await page.getByRole('button', { name: 'Delete review' }).tap();
-  await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete review' }).tap();
 
   await expect(page.getByRole('button', { name: 'Write review' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Been here?' })).toBeVisible();

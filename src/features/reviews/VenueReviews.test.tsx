@@ -74,6 +74,16 @@ it('offers a retry when the reviews fail to load', async () => {
   expect(await screen.findByText('Worth a whole afternoon.')).toBeOnTheScreen();
 });
 
+it('says that reviews need a connection when none are stored', async () => {
+  mockReviews().networkError();
+  await renderApp('Venue', { venueId: VENUE_ID });
+  await screen.findByRole('heading', { name: 'Reviews' });
+
+  setOffline(true);
+
+  expect(await screen.findByText('Reviews will load once you are back online.')).toBeOnTheScreen();
+});
+
 it('opens the viewer at the pressed photo', async () => {
   await renderReviews([createReview({ photoKeys: ['a', 'b'] })]);
 

@@ -3,16 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Review, Venue } from '@/api/generated/types.gen';
-import { LoadError } from '@/components/LoadError';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
 import { useIsOffline } from '@/offline/connectivity';
 import { NoReviews } from './list/NoReviews';
 import { RatingSummary } from './list/RatingSummary';
 import { ReportSheet } from './list/ReportSheet';
 import { ReviewItem } from './list/ReviewItem';
+import { ReviewsPlaceholder } from './list/ReviewsPlaceholder';
 import { useHasOwnReview, useVenueReviews } from './queries';
 import { useOpenReviewEditor } from './useOpenReviewEditor';
 
@@ -42,8 +41,7 @@ export function VenueReviews({ venue }: { venue: Venue }): ReactNode {
         }
       />
       <RatingSummary venue={venue} />
-      {!reviews &&
-        (query.isError ? <LoadError isCompact query={query} /> : <ListSkeleton rowCount={2} />)}
+      {!reviews && <ReviewsPlaceholder query={query} />}
       {reviews?.length === 0 && <NoReviews hasRatings={venue.reviewCount > 0} />}
       {reviews?.slice(0, PREVIEW_COUNT).map(review => (
         <ReviewItem key={review.id} review={review} onReport={setReportedReview} />
