@@ -12,7 +12,7 @@ import { sizes } from '@/theme/tokens';
 
 const MARK_SIZE = 42;
 /** A short illustration keeps the top of its subject. */
-const ILLUSTRATION_POSITION = { top: '25%', left: '50%' };
+const ILLUSTRATION_POSITION = { top: '15%', left: '50%' };
 const FADE_HEIGHT = 56;
 const MAX_ILLUSTRATION_HEIGHT = 330;
 
