@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { pickDateTime } from '../../../../test/adapters/datePicker';
+import { createPage, getRequests, matchPath, mockApi } from '../../../../test/api';
+import { mockUpdate, pressControl, saveRecord, typeText } from '../../../../test/editorArea';
+import { createEditorEvent, createListItem } from '../../../../test/factories/editorRecords';
+import { renderWithProviders } from '../../../../test/render';
+import { EventForm } from './EventForm';
+
+const PATH = '/editor/events/e1';
+const event = createEditorEvent();
+
+function renderForm(isDuplicate = false) {
+  mockUpdate('events', event);
+  return renderWithProviders(<EventForm event={event} isDuplicate={isDuplicate} />);
+}
+
+it('sends no price for a free event, whatever was typed before', async () => {
+  await renderForm();
+  typeText('Price, som', 'many');
+  await pressControl('Free entry', 'switch');
+
+  expect(await saveRecord(PATH)).toMatchObject({ isFree: true, priceKgs: null });
+});
+
+it('refuses an end before the start', async () => {
+  await renderForm();
+  pickDateTime('End time', '17:00');
+  await pressControl('Save');
+
+  expect(await screen.findByText('The end must be after the start')).toBeOnTheScreen();
+});
+
+it('saves a duplicate as a new draft', async () => {
+  mockApi.onPost(matchPath('/editor/events')).reply(201, { ...event, id: 'e2', status: 'draft' });
+  await renderForm(true);
+  await pressControl('Save');
+  await screen.findByText('Saved');
+
+  expect(getRequests('post', '/editor/events')).toMatchObject([
+    { body: { title: { en: 'Komuz Evening' }, venueId: 'v1', status: 'draft' } },
+  ]);
+});
+
+it('cancels the event after a confirmation', async () => {
+  await renderForm();
+  await pressControl('More actions');
+  await pressControl('Cancel event');
+  await screen.findByText('Cancel this event?');
+  await pressControl('Cancel event');
+  await screen.findByText('Event cancelled');
+
+  expect(getRequests('put', PATH)).toMatchObject([{ body: { status: 'cancelled' } }]);
+});
+
+it('asks to save before it adds dates to an edited event', async () => {
+  await renderForm();
+  typeText('Price, som', '700');
+  await pressControl('Add dates');
+
+  expect(await screen.findByText('Save the event first')).toBeOnTheScreen();
+});
+
+it('adds dates once the edit is saved', async () => {
+  await renderForm();
+  typeText('Price, som', '700');
+  await saveRecord(PATH);
+  await pressControl('Add dates');
+
+  expect(await screen.findByRole('button', { name: 'Create 1 event' })).toBeOnTheScreen();
+});
+
+it('warns when the picked venue is not published', async () => {
+  mockApi
+    .onGet(matchPath('/editor/venues'))
+    .reply(200, createPage([createListItem({ id: 'v2', status: 'draft' })]));
+  await renderForm();
+  await pressControl('Place: Philharmonic');
+  await pressControl(/History Museum/);
+
+  expect(screen.getByText(/This place isn’t published/)).toBeOnTheScreen();
+});

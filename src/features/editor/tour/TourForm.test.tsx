@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { mockUpdate, pressControl, saveRecord } from '../../../../test/editorArea';
+import { createEditorTour, createNamedScene } from '../../../../test/factories/editorRecords';
+import { renderWithProviders } from '../../../../test/render';
+import { TourForm } from './TourForm';
+
+const PATH = '/editor/tours/t1';
+
+function renderForm(overrides = {}) {
+  const tour = createEditorTour(overrides);
+  mockUpdate('tours', tour);
+  return renderWithProviders(<TourForm tour={tour} />);
+}
+
+async function rotateCamera(rotation: { yaw: number; pitch: number }) {
+  await screen.findByText('Drag to aim the hotspot', { includeHiddenElements: true });
+  act(() => screen.getByTestId('panorama-canvas').props.camera.rotate(rotation));
+}
+
+it('places a hotspot under the crosshair', async () => {
+  await renderForm();
+  await rotateCamera({ yaw: 40, pitch: -10 });
+  await pressControl('Place hotspot');
+
+  expect((await saveRecord(PATH)).scenes[0].hotspots).toEqual([
+    { toSceneId: 'Yard', yaw: 40, pitch: -10 },
+  ]);
+});
+
+it('takes the opening direction from the current view', async () => {
+  await renderForm();
+  await rotateCamera({ yaw: 200, pitch: 30 });
+  await pressControl(/Start from this view/);
+
+  expect((await saveRecord(PATH)).scenes[0].initialYaw).toBe(-160);
+});
+
+it('reorders scenes from the menu', async () => {
+  await renderForm();
+  await pressControl('Actions: Yard');
+  await pressControl('Move up');
+
+  expect((await saveRecord(PATH)).scenes).toMatchObject([{ id: 'Yard' }, { id: 'Hall' }]);
+});
+
+it('moves a scene that is dragged past the top to the first position', async () => {
+  await renderForm();
+  act(() =>
+    fireGestureHandler(getByGestureTestId('Actions: Yard'), [
+      { translationY: -300 },
+      { translationY: -300 },
+    ]),
+  );
+
+  expect((await saveRecord(PATH)).scenes).toMatchObject([{ id: 'Yard' }, { id: 'Hall' }]);
+});
+
+it('opens the scene whose title is missing', async () => {
+  const untitledScene = createNamedScene('Yard', { title: { ru: '', ky: '', en: '' } });
+  await renderForm({ scenes: [createNamedScene('Hall'), untitledScene] });
+  await pressControl('Save');
+
+  expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Scene title')).toHaveDisplayValue('');
+});
+
+it('refuses to publish without a scene', async () => {
+  await renderForm({ status: 'draft', scenes: [] });
+  await pressControl('Publish');
+
+  expect(await screen.findByText('Publishing needs at least one scene')).toBeOnTheScreen();
+});
