@@ -1,13 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getRequests, matchPath, mockApi } from './api';
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
+import { pressButton } from './userActions';
 
 /** Answers a PUT to the record with the next version of what was sent. */
 export function mockUpdate(kind: string, record: { id: string }) {
@@ -20,7 +13,7 @@ export function mockUpdate(kind: string, record: { id: string }) {
 /** Presses Save, waits for the confirmation and returns the body of the last PUT to `path`. */
 export async function saveRecord(path: string) {
   const previousCount = getRequests('put', path).length;
-  await pressControl('Save');
+  await pressButton('Save');
   await waitFor(() => expect(getRequests('put', path)).toHaveLength(previousCount + 1));
   await screen.findByText('Saved');
   return getRequests('put', path).at(-1)?.body;

@@ -1,7 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
 export async function fillField(label: string | RegExp, text: string) {

@@ -14,10 +14,14 @@ async function scrollToTop(page: Page, text: string): Promise<void> {
   await page
     .getByText(text, { exact: true })
     .first()
-    .evaluate(element => element.scrollIntoView());
+    .evaluate(element => {
+      element.scrollIntoView();
+      // The browser also scrolls the page itself, which a phone cannot do.
+      window.scrollTo(0, 0);
+    });
 }
 
-async function findTourVenuePath(): Promise<string> {
+async function findVenueFormPath(): Promise<string> {
   return `/editor/venue/${await findSeededId('venues', 'Национальный исторический музей')}`;
 }
 
@@ -55,18 +59,18 @@ scenario('list-error', async ({ page, app, network, t, editor }) => {
 });
 
 scenario('venue-form', async ({ page, app, t, editor }) => {
-  await app.open(await findTourVenuePath(), { session: editor });
+  await app.open(await findVenueFormPath(), { session: editor });
   await page.getByRole('radio', { name: 'Кыргызча' }).tap();
   await getField(page, t('editor.fields.name')).focus();
 });
 
 scenario('venue-form-position', async ({ page, app, t, editor }) => {
-  await app.open(await findTourVenuePath(), { session: editor });
+  await app.open(await findVenueFormPath(), { session: editor });
   await scrollToTop(page, t('editor.venue.position'));
 });
 
 scenario('venue-form-contacts', async ({ page, app, t, editor }) => {
-  await app.open(await findTourVenuePath(), { session: editor });
+  await app.open(await findVenueFormPath(), { session: editor });
   await scrollToTop(page, t('editor.venue.address'));
 });
 
@@ -78,7 +82,7 @@ scenario('venue-form-invalid', async ({ page, app, t, editor }) => {
 
 scenario('venue-form-loading', async ({ page, app, network, editor }) => {
   await network.holdRequests(/^\/editor/);
-  await app.open(await findTourVenuePath(), { session: editor });
+  await app.open(await findVenueFormPath(), { session: editor });
   await page.getByRole('progressbar').waitFor();
 });
 
@@ -90,7 +94,7 @@ scenario('venue-form-offline', async ({ page, app, network, t, editor }) => {
 
 scenario('venue-form-conflict', async ({ page, app, network, t, editor }) => {
   await network.failRequests(/^\/editor/, { method: 'PUT', status: 409, code: 'stale_version' });
-  await app.open(await findTourVenuePath(), { session: editor });
+  await app.open(await findVenueFormPath(), { session: editor });
   await getButton(page, t('common.save')).tap();
   await getButton(page, t('editor.conflict.merge')).waitFor();
 });

@@ -7,9 +7,10 @@ import {
   mockApi,
   setOffline,
 } from '../../test/api';
-import { mockUpdate, pressControl, typeText } from '../../test/editorArea';
+import { mockUpdate } from '../../test/editorArea';
 import { createEditorVenue, createListItem } from '../../test/factories/editorRecords';
 import { renderWithProviders } from '../../test/render';
+import { fillField, pressButton, pressControl } from '../../test/userActions';
 import { EditorScreen } from './EditorScreen';
 
 const RECORD_PATH = '/editor/venues/v1';
@@ -28,8 +29,8 @@ beforeEach(async () => {
 });
 
 async function publishFromRow() {
-  await pressControl('Actions: History Museum');
-  await pressControl('Publish');
+  await pressButton('Actions: History Museum');
+  await pressButton('Publish');
 }
 
 it('names the languages that a record lacks', () => {
@@ -41,16 +42,16 @@ it('counts the reported reviews on the moderation button', async () => {
 });
 
 it('counts cancelled events as the rest of the total', async () => {
-  await pressControl('Events', 'tab');
+  await pressControl('tab', 'Events');
 
   expect(await screen.findByRole('radio', { name: 'Cancelled 2' })).toBeOnTheScreen();
 });
 
 it('combines the search with the status and language filters', async () => {
-  await pressControl('Drafts 3', 'radio');
-  await pressControl('Untranslated 7');
-  await pressControl('Missing Kyrgyz', 'radio');
-  typeText('Search by name', ' музей ');
+  await pressControl('radio', 'Drafts 3');
+  await pressButton('Untranslated 7');
+  await pressControl('radio', 'Missing Kyrgyz');
+  await fillField('Search by name', ' музей ');
 
   await waitFor(() =>
     expect(getLastListQuery()).toEqual({ q: 'музей', status: 'draft', missingLanguage: 'ky' }),
@@ -59,8 +60,8 @@ it('combines the search with the status and language filters', async () => {
 
 it('clears the filters from the empty result', async () => {
   mockApi.onGet(matchPath('/editor/venues')).reply(200, createPage([]));
-  await pressControl('Unpublished 1', 'radio');
-  await pressControl('Show all');
+  await pressControl('radio', 'Unpublished 1');
+  await pressButton('Show all');
 
   expect(screen.getByRole('radio', { name: 'All 96' })).toBeChecked();
 });

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { createErrorBody, getRequests, matchPath, mockApi } from '../../test/api';
-import { pressControl } from '../../test/editorArea';
 import { createImportReport } from '../../test/factories/editorRecords';
 import { renderWithProviders } from '../../test/render';
+import { pressButton } from '../../test/userActions';
 import { SpreadsheetsScreen } from './SpreadsheetsScreen';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -16,14 +16,12 @@ const mockImport = (status: number, body: object) =>
   mockApi.onPost(matchPath(PATH)).reply(status, body);
 
 async function chooseFile(size = 1000) {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///venues.csv', name: 'venues.csv', size }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///venues.csv', name: 'venues.csv', size }],
+  });
   await renderScreen();
-  await pressControl('Choose a file');
+  await pressButton('Choose a file');
 }
 
 function createErrorReport(code: string) {
@@ -55,10 +53,10 @@ it('carries the confirmation to unpublish into the real run', async () => {
   await chooseFile();
   await screen.findByText('The file has errors');
   mockImport(200, createImportReport());
-  await pressControl('Allow unpublishing places with events');
+  await pressButton('Allow unpublishing places with events');
   await screen.findByText('Ready to import');
   mockImport(200, createImportReport({ isApplied: true }));
-  await pressControl('Import');
+  await pressButton('Import');
   await screen.findByText('Imported');
 
   expect(getRequests('post', PATH).at(-1)?.query).toEqual({
@@ -84,8 +82,8 @@ it('refuses a file over 10 MB without sending it', async () => {
 it('shares the template in the chosen format', async () => {
   mockApi.onGet(matchPath('/editor/spreadsheets/venues/template')).reply(200, new ArrayBuffer(4));
   const { adapters } = await renderScreen();
-  await pressControl(/Get the template/);
-  await pressControl(/^CSV/);
+  await pressButton(/Get the template/);
+  await pressButton(/^CSV/);
 
   await waitFor(() =>
     expect(adapters.fileStore.sharedFiles).toMatchObject([

@@ -1,9 +1,10 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody, getRequests, matchPath, mockApi } from '../../test/api';
-import { mockUpdate, pressControl, saveRecord, typeText } from '../../test/editorArea';
+import { mockUpdate, saveRecord } from '../../test/editorArea';
 import { createEditorVenue } from '../../test/factories/editorRecords';
 import { renderWithProviders } from '../../test/render';
+import { fillField, pressButton } from '../../test/userActions';
 import { VenueFormScreen } from './VenueFormScreen';
 
 const PATH = '/editor/venues/v1';
@@ -26,14 +27,14 @@ async function editConcurrently() {
     </>,
   );
   await screen.findByLabelText('Name');
-  typeText('Name', 'Музей истории');
+  await fillField('Name', 'Музей истории');
   mockApi.onGet(matchPath(PATH)).reply(200, { ...venue, version: 2, phone: '0312' });
 }
 
 async function saveStaleVersion() {
   await editConcurrently();
   mockApi.onPut(matchPath(PATH)).reply(409, createErrorBody('stale_version'));
-  await pressControl('Save');
+  await pressButton('Save');
   await screen.findByText('Aida has changed this record');
 }
 
@@ -50,14 +51,14 @@ it.each(['invalidateQueries', 'resetQueries'] as const)(
 
 it('keeps the input after a stale save', async () => {
   await saveStaleVersion();
-  await pressControl('Keep editing');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Музей истории');
 });
 
 it("saves both editors' changes on the new version once they are combined", async () => {
   await saveStaleVersion();
-  await pressControl('Combine changes');
+  await pressButton('Combine changes');
   await screen.findByText('Combined. Check the form and save.');
   mockUpdate('venues', venue);
 
@@ -72,9 +73,9 @@ it('keeps what is typed while a save runs', async () => {
   await editConcurrently();
   let respond;
   mockApi.onPut(matchPath(PATH)).reply(() => new Promise(resolve => (respond = resolve)));
-  await pressControl('Save');
+  await pressButton('Save');
   await waitFor(() => expect(getRequests('put', PATH)).toHaveLength(1));
-  typeText('Address', 'Ала-Тоо');
+  await fillField('Address', 'Ала-Тоо');
   respond([200, { ...venue, version: 2 }]);
   await screen.findByText('Saved');
 
@@ -84,7 +85,7 @@ it('keeps what is typed while a save runs', async () => {
 it('offers Retry when the record fails to load', async () => {
   mockApi.onGet(matchPath(PATH)).replyOnce(500).onGet(matchPath(PATH)).reply(200, venue);
   await renderWithProviders(<VenueFormScreen route={{ params: { id: 'v1' } }} />);
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Исторический музей');
 });

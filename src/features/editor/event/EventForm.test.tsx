@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { pickDateTime } from '../../../../test/adapters/datePicker';
 import { createPage, getRequests, matchPath, mockApi } from '../../../../test/api';
-import { mockUpdate, pressControl, saveRecord, typeText } from '../../../../test/editorArea';
+import { mockUpdate, saveRecord } from '../../../../test/editorArea';
 import { createEditorEvent, createListItem } from '../../../../test/factories/editorRecords';
 import { renderWithProviders } from '../../../../test/render';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 import { EventForm } from './EventForm';
 
 const PATH = '/editor/events/e1';
@@ -16,8 +17,8 @@ function renderForm(isDuplicate = false) {
 
 it('sends no price for a free event, whatever was typed before', async () => {
   await renderForm();
-  typeText('Price, som', 'many');
-  await pressControl('Free entry', 'switch');
+  await fillField('Price, som', 'many');
+  await pressControl('switch', 'Free entry');
 
   expect(await saveRecord(PATH)).toMatchObject({ isFree: true, priceKgs: null });
 });
@@ -25,7 +26,7 @@ it('sends no price for a free event, whatever was typed before', async () => {
 it('refuses an end before the start', async () => {
   await renderForm();
   pickDateTime('End time', '17:00');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('The end must be after the start')).toBeOnTheScreen();
 });
@@ -33,7 +34,7 @@ it('refuses an end before the start', async () => {
 it('saves a duplicate as a new draft', async () => {
   mockApi.onPost(matchPath('/editor/events')).reply(201, { ...event, id: 'e2', status: 'draft' });
   await renderForm(true);
-  await pressControl('Save');
+  await pressButton('Save');
   await screen.findByText('Saved');
 
   expect(getRequests('post', '/editor/events')).toMatchObject([
@@ -43,10 +44,10 @@ it('saves a duplicate as a new draft', async () => {
 
 it('cancels the event after a confirmation', async () => {
   await renderForm();
-  await pressControl('More actions');
-  await pressControl('Cancel event');
-  await screen.findByText('Cancel this event?');
-  await pressControl('Cancel event');
+  await pressButton('More actions');
+  await pressButton('Cancel event');
+  const dialog = await screen.findByLabelText('Cancel this event?');
+  await userEvent.press(within(dialog).getByRole('button', { name: 'Cancel event' }));
   await screen.findByText('Event cancelled');
 
   expect(getRequests('put', PATH)).toMatchObject([{ body: { status: 'cancelled' } }]);
@@ -54,17 +55,17 @@ it('cancels the event after a confirmation', async () => {
 
 it('asks to save before it adds dates to an edited event', async () => {
   await renderForm();
-  typeText('Price, som', '700');
-  await pressControl('Add dates');
+  await fillField('Price, som', '700');
+  await pressButton('Add dates');
 
   expect(await screen.findByText('Save the event first')).toBeOnTheScreen();
 });
 
 it('adds dates once the edit is saved', async () => {
   await renderForm();
-  typeText('Price, som', '700');
+  await fillField('Price, som', '700');
   await saveRecord(PATH);
-  await pressControl('Add dates');
+  await pressButton('Add dates');
 
   expect(await screen.findByRole('button', { name: 'Create 1 event' })).toBeOnTheScreen();
 });
@@ -74,8 +75,8 @@ it('warns when the picked venue is not published', async () => {
     .onGet(matchPath('/editor/venues'))
     .reply(200, createPage([createListItem({ id: 'v2', status: 'draft' })]));
   await renderForm();
-  await pressControl('Place: Philharmonic');
-  await pressControl(/History Museum/);
+  await pressButton('Place: Philharmonic');
+  await pressButton(/History Museum/);
 
   expect(screen.getByText(/This place isn’t published/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EditorListItem } from '@/api/generated/types.gen';
@@ -21,9 +22,14 @@ export function ContentList({ kind }: { kind: ContentKind }): ReactNode {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ContentFilter>({});
+  const listRef = useRef<FlashListRef<EditorListItem>>(null);
   const query = useContentList(kind, searchText, filter);
   const showRowMenu = useRowMenu(kind, openForm);
   const isFiltered = Boolean(searchText || filter.status || filter.missingLanguage);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText, filter]);
 
   function openForm({ id }: EditorListItem): void {
     navigation.navigate(contentKinds[kind].formRoute, { id });
@@ -62,8 +68,7 @@ export function ContentList({ kind }: { kind: ContentKind }): ReactNode {
       />
       <ContentFilters kind={kind} filter={filter} onChange={setFilter} />
       <PagedList
-        // A new list starts at its first row.
-        key={`${filter.status}/${filter.missingLanguage}`}
+        ref={listRef}
         query={query}
         data={query.data}
         keyExtractor={item => item.id}

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { mockUpdate, pressControl, saveRecord } from '../../../../test/editorArea';
+import { mockUpdate, saveRecord } from '../../../../test/editorArea';
 import { createEditorTour, createNamedScene } from '../../../../test/factories/editorRecords';
 import { renderWithProviders } from '../../../../test/render';
+import { pressButton } from '../../../../test/userActions';
 import { TourForm } from './TourForm';
 
 const PATH = '/editor/tours/t1';
@@ -21,7 +22,7 @@ async function rotateCamera(rotation: { yaw: number; pitch: number }) {
 it('places a hotspot under the crosshair', async () => {
   await renderForm();
   await rotateCamera({ yaw: 40, pitch: -10 });
-  await pressControl('Place hotspot');
+  await pressButton('Place hotspot');
 
   expect((await saveRecord(PATH)).scenes[0].hotspots).toEqual([
     { toSceneId: 'Yard', yaw: 40, pitch: -10 },
@@ -31,15 +32,15 @@ it('places a hotspot under the crosshair', async () => {
 it('takes the opening direction from the current view', async () => {
   await renderForm();
   await rotateCamera({ yaw: 200, pitch: 30 });
-  await pressControl(/Start from this view/);
+  await pressButton(/Start from this view/);
 
   expect((await saveRecord(PATH)).scenes[0].initialYaw).toBe(-160);
 });
 
 it('reorders scenes from the menu', async () => {
   await renderForm();
-  await pressControl('Actions: Yard');
-  await pressControl('Move up');
+  await pressButton('Actions: Yard');
+  await pressButton('Move up');
 
   expect((await saveRecord(PATH)).scenes).toMatchObject([{ id: 'Yard' }, { id: 'Hall' }]);
 });
@@ -59,7 +60,7 @@ it('moves a scene that is dragged past the top to the first position', async () 
 it('opens the scene whose title is missing', async () => {
   const untitledScene = createNamedScene('Yard', { title: { ru: '', ky: '', en: '' } });
   await renderForm({ scenes: [createNamedScene('Hall'), untitledScene] });
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
   expect(screen.getByLabelText('Scene title')).toHaveDisplayValue('');
@@ -67,7 +68,7 @@ it('opens the scene whose title is missing', async () => {
 
 it('refuses to publish without a scene', async () => {
   await renderForm({ status: 'draft', scenes: [] });
-  await pressControl('Publish');
+  await pressButton('Publish');
 
   expect(await screen.findByText('Publishing needs at least one scene')).toBeOnTheScreen();
 });

@@ -22,11 +22,16 @@ export function TourForm({ tour }: { tour: EditorTour | null }): ReactNode {
     if (scene) setSelectedSceneId(scene.id);
   }
 
+  // A new tour starts with its venue. An existing one opens on its scenes.
+  const venueField = (
+    <FormControl control={control} name="venueId">
+      {field => <VenueField {...field} savedName={record?.venueName} />}
+    </FormControl>
+  );
+
   return (
     <FormLayout recordForm={recordForm} hasPinnedTabs={false}>
-      <FormControl control={control} name="venueId">
-        {field => <VenueField {...field} savedName={record?.venueName} />}
-      </FormControl>
+      {!tour && venueField}
       <FormControl control={control} name="scenes">
         {field => (
           <ScenesField
@@ -37,6 +42,7 @@ export function TourForm({ tour }: { tour: EditorTour | null }): ReactNode {
           />
         )}
       </FormControl>
+      {tour && venueField}
     </FormLayout>
   );
 }

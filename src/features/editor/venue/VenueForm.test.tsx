@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorBody, getRequests, matchPath, mockApi, setOffline } from '../../../../test/api';
-import { mockUpdate, pressControl, saveRecord, typeText } from '../../../../test/editorArea';
+import { mockUpdate, saveRecord } from '../../../../test/editorArea';
 import { stubPickedImages } from '../../../../test/expoImagePicker';
 import { createEditorVenue } from '../../../../test/factories/editorRecords';
 import { renderWithProviders } from '../../../../test/render';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 import { VenueForm } from './VenueForm';
 
 const PATH = '/editor/venues/v1';
@@ -17,7 +18,7 @@ function renderForm(overrides = {}) {
 describe('language tabs', () => {
   it('show the Russian text beside a translation', async () => {
     await renderForm();
-    await pressControl(/^Кыргызча/, 'radio');
+    await pressControl('radio', /^Кыргызча/);
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Тарых музейи');
     expect(screen.getByText('RU: Исторический музей')).toBeOnTheScreen();
@@ -25,7 +26,7 @@ describe('language tabs', () => {
 
   it('mark a language as incomplete once another has more text', async () => {
     await renderForm();
-    typeText('Address', 'Площадь Ала-Тоо');
+    await fillField('Address', 'Площадь Ала-Тоо');
 
     expect(await screen.findByRole('radio', { name: 'English: incomplete' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Русский: complete' })).toBeOnTheScreen();
@@ -33,8 +34,8 @@ describe('language tabs', () => {
 
   it('open Russian when publishing lacks the Russian name', async () => {
     await renderForm({ status: 'draft', name: { ru: '', ky: '', en: 'Museum' } });
-    await pressControl(/^English/, 'radio');
-    await pressControl('Publish');
+    await pressControl('radio', /^English/);
+    await pressButton('Publish');
 
     expect(await screen.findByText('Publishing needs the Russian name')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Русский: has an error' })).toBeChecked();
@@ -44,7 +45,7 @@ describe('language tabs', () => {
     await renderForm();
     const fields = [{ field: 'address.ky', code: 'invalid_format', message: '' }];
     mockApi.onPut(matchPath(PATH)).reply(422, createErrorBody('invalid_input', { fields }));
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('The format is wrong')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^Кыргызча/ })).toBeChecked();
@@ -53,7 +54,7 @@ describe('language tabs', () => {
 
 it('saves a draft as a draft after publishing it was refused', async () => {
   await renderForm({ status: 'draft', name: { ru: '', ky: '', en: 'Museum' } });
-  await pressControl('Publish');
+  await pressButton('Publish');
   await screen.findByText('Publishing needs the Russian name');
 
   expect(await saveRecord(PATH)).toMatchObject({ status: 'draft' });
@@ -61,7 +62,7 @@ it('saves a draft as a draft after publishing it was refused', async () => {
 
 it('names every missing field of a new venue at once', async () => {
   await renderWithProviders(<VenueForm venue={null} />);
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
   expect(screen.getByText('Place the pin, or type the coordinates')).toBeOnTheScreen();
@@ -81,7 +82,7 @@ it('fills the coordinate fields from the pin', async () => {
 
 it('sends one alias for each line', async () => {
   await renderForm();
-  typeText('Other names for search', ' Музей Ленина \n\nГИМ');
+  await fillField('Other names for search', ' Музей Ленина \n\nГИМ');
 
   expect(await saveRecord(PATH)).toMatchObject({ searchAliases: ['Музей Ленина', 'ГИМ'] });
 });
@@ -89,7 +90,7 @@ it('sends one alias for each line', async () => {
 it('says "Needs connection" instead of saving while offline', async () => {
   await renderForm();
   setOffline(true);
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   expect(getRequests('put', PATH)).toEqual([]);
@@ -98,7 +99,7 @@ it('says "Needs connection" instead of saving while offline', async () => {
 describe('photos', () => {
   async function addPhotos(...uris: string[]) {
     stubPickedImages(uris.map(uri => ({ uri })));
-    await pressControl('Add photo');
+    await pressButton('Add photo');
   }
 
   it.each([
@@ -107,8 +108,8 @@ describe('photos', () => {
     ['Delete', ['a', 'b']],
   ])('are saved in their order after "%s" on the last one', async (action, expectedKeys) => {
     await renderForm({ photoKeys: ['a', 'b', 'c'] });
-    await pressControl('Photo 3 of 3');
-    await pressControl(action);
+    await pressButton('Photo 3 of 3');
+    await pressButton(action);
 
     expect(await saveRecord(PATH)).toMatchObject({ photoKeys: expectedKeys });
   });
@@ -128,7 +129,7 @@ describe('photos', () => {
     mockApi.onPost(matchPath('/media')).reply(422, createErrorBody('invalid_image'));
     await addPhotos('a.jpg');
     await screen.findByText('The image is damaged');
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(
       await screen.findByText('Wait for the images to upload, or remove them'),

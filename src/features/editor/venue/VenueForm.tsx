@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { VenueType, type EditorVenue } from '@/api/generated/types.gen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { venueTypeStyles } from '@/theme/categories';
+import { sizes } from '@/theme/tokens';
 import { ChipField } from '../form/ChipField';
 import { FormControl } from '../form/FormControl';
 import { FormLayout } from '../form/FormLayout';
@@ -66,7 +67,7 @@ export function VenueForm({ venue }: { venue: EditorVenue | null }): ReactNode {
         name="hours"
         label={t('editor.venue.hours')}
         multiline
-        className="max-h-32"
+        style={{ minHeight: sizes.control }}
       />
       <FormTextField
         control={control}
