@@ -2,7 +2,7 @@ import type { Session } from '@/api/generated/types.gen';
 import { createApiClient } from './support/api';
 import { pickDateTime } from './support/datePicker';
 import { chooseFiles, getButton, getField, pickVenue, publishRecord } from './support/editorArea';
-import { createEvent, createVenue } from './support/factories/content';
+import { createEvent, createTour, createVenue } from './support/factories/content';
 import { createImageFile } from './support/factories/images';
 import { expect, test } from './support/fixtures';
 
@@ -123,6 +123,20 @@ test('an editor builds a tour whose hotspot leads a visitor to the next scene', 
   await page.getByRole('button', { name: 'Go to Зал' }).tap();
 
   await expect(page.getByRole('heading', { name: 'Зал' })).toBeVisible();
+});
+
+test('dragging the handle of a scene reorders the tour', async ({ page, app, editor }) => {
+  const tour = await createTour(editor, { venueId: (await createVenue(editor)).id });
+  await app.open(`/editor/tour/${tour.id}`, { session: editor });
+  const target = getButton(page, 'Actions: Entrance');
+  await getButton(page, 'Actions: Main hall').dragTo(target, { steps: 20 });
+  await getButton(page, 'Save').tap();
+  await page.getByText('Saved', { exact: true }).waitFor();
+
+  expect((await fetchNewestRecord(editor, 'tours')).scenes).toMatchObject([
+    { title: { en: 'Main hall' } },
+    { title: { en: 'Entrance' } },
+  ]);
 });
 
 test('an image that is not 2:1 is refused as a panorama', async ({ page, app, editor }) => {

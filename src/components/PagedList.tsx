@@ -49,6 +49,8 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       // The default keeps the old first row in view, which hides rows added above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      // A skeleton that overflows a short screen has nothing to scroll to.
+      scrollEnabled={Boolean(query.data) || query.isError}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

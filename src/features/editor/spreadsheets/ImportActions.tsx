@@ -15,7 +15,7 @@ export function ImportActions({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { request, report, error, isPending, chooseFile, resendFile } = spreadsheetImport;
+  const { report, error, isPending, chooseFile, resendFile } = spreadsheetImport;
 
   function getMainAction(): ButtonProps | null {
     const outcome = report && getImportOutcome(report);
@@ -37,7 +37,7 @@ export function ImportActions({
       <Button
         variant={mainAction ? 'secondary' : 'primary'}
         icon={mainAction ? undefined : Upload}
-        label={t(request ? 'editor.spreadsheets.chooseAnother' : 'editor.spreadsheets.choose')}
+        label={t(mainAction ? 'editor.spreadsheets.chooseAnother' : 'editor.spreadsheets.choose')}
         isBusy={isPending && !mainAction}
         isDisabled={isPending && mainAction !== null}
         onPress={chooseFile}

@@ -27,6 +27,7 @@ export function SortableRow({
 }: SortableRowProps): ReactNode {
   const [height, setHeight] = useState<number>(sizes.control);
   const dragOffset = useSharedValue(0);
+  const wasDragged = useSharedValue(false);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
     zIndex: dragOffset.get() === 0 ? 0 : 1,
@@ -36,12 +37,22 @@ export function SortableRow({
     .withTestId(handleLabel)
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
-    .onStart(playSelectionHaptic)
+    .onBegin(() => wasDragged.set(false))
+    .onStart(() => {
+      wasDragged.set(true);
+      playSelectionHaptic();
+    })
     .onUpdate(({ translationY }) => dragOffset.set(translationY))
     .onEnd(({ translationY }, isCompleted) => {
       if (isCompleted) onMove(Math.round(translationY / height));
     })
     .onFinalize(() => dragOffset.set(0));
+
+  // The handle follows the finger, so the end of a drag is also the end of a press on it.
+  function handlePress(): void {
+    if (!wasDragged.get()) onHandlePress();
+    wasDragged.set(false);
+  }
 
   return (
     <Animated.View
@@ -56,7 +67,7 @@ export function SortableRow({
               icon={GripVertical}
               color="onSurfaceMuted"
               label={handleLabel}
-              onPress={onHandlePress}
+              onPress={handlePress}
             />
           </View>
         </GestureDetector>
