@@ -32,6 +32,7 @@ async def fetch_editor_record(
 ) -> EditorRecordT:
     records = await session.execute(
         select(kind.model.__table__, Venue.name.label("venue_name"))
+        .add_columns(*(column.label(name) for name, column in kind.detail_columns.items()))
         .select_from(kind.joined_with_venue)
         .where(kind.model.id == record_id)
     )

@@ -1,9 +1,9 @@
 """Describes the four kinds of content to the code that saves and lists all of them alike."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar
 
-from sqlalchemy import ColumnElement, FromClause, SQLColumnExpression, join, outerjoin
+from sqlalchemy import ColumnElement, FromClause, SQLColumnExpression, join, outerjoin, select
 
 from muras.articles.models import Article
 from muras.content import visibility
@@ -26,6 +26,7 @@ class ContentKind(Generic[RecordT]):
     image_type: ImageType
     search_text: SQLColumnExpression[str]
     list_columns: dict[str, SQLColumnExpression[Any]]
+    detail_columns: dict[str, SQLColumnExpression[Any]] = field(default_factory=dict)
 
 
 VENUES = ContentKind(
@@ -36,6 +37,7 @@ VENUES = ContentKind(
     image_type=ImageType.PHOTO,
     search_text=Venue.search_text,
     list_columns={"title": Venue.name, "cover_key": Venue.photo_keys[1], "venue_type": Venue.type},
+    detail_columns={"tour_id": select(Tour.id).where(Tour.venue_id == Venue.id).scalar_subquery()},
 )
 
 EVENTS = ContentKind(

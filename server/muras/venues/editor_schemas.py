@@ -1,4 +1,5 @@
 from typing import Annotated, Self
+from uuid import UUID
 
 from pydantic import BeforeValidator, Field, StringConstraints, model_validator
 
@@ -92,3 +93,6 @@ class EditorVenue(EditorRecord):
     photo_keys: list[str]
     search_aliases: list[str]
     status: ContentStatus
+    tour_id: UUID | None = Field(description="The venue's tour, whatever its status")
+    rating_avg: float
+    review_count: int

@@ -5,6 +5,7 @@ import pytest
 from tests.factories.events import create_event
 from tests.factories.media import create_media
 from tests.factories.reviews import create_review
+from tests.factories.tours import create_tour
 from tests.factories.venues import build_venue_body, create_venue
 from tests.responses import get_error, list_field_errors
 
@@ -73,6 +74,18 @@ def test_blank_contacts_are_stored_as_null(post_venue):
     body = post_venue(phone=" ", website="").json()
 
     assert (body["phone"], body["website"]) == (None, None)
+
+
+def test_new_venue_is_returned_without_a_tour_or_reviews(post_venue):
+    body = post_venue().json()
+    assert (body["tourId"], body["ratingAvg"], body["reviewCount"]) == (None, 0, 0)
+
+
+def test_editor_sees_the_id_of_the_venues_draft_tour(client, db, venue, editor_headers):
+    create_tour(db, create_venue(db))
+    tour = create_tour(db, venue, status="draft")
+    body = client.get(f"/editor/venues/{venue.id}", headers=editor_headers).json()
+    assert body["tourId"] == str(tour.id)
 
 
 def test_editor_cannot_set_the_rating(client, post_venue):
