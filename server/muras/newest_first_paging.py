@@ -36,6 +36,13 @@ def order_newest_first(
     )
 
 
+def build_page_parameters(query: PageQuery) -> dict[str, object]:
+    cursor_time, cursor_id = (
+        decode_cursor(query.cursor, SORT_KEY_TYPE) if query.cursor else FIRST_PAGE_SORT_KEY
+    )
+    return {"cursor_time": cursor_time, "cursor_id": cursor_id, "row_limit": query.limit + 1}
+
+
 async def fetch_page(
     connection: AsyncConnection | AsyncSession,
     page_type: type[PageT],
@@ -43,11 +50,7 @@ async def fetch_page(
     query: PageQuery,
     **parameters: object,
 ) -> PageT:
-    cursor_time, cursor_id = (
-        decode_cursor(query.cursor, SORT_KEY_TYPE) if query.cursor else FIRST_PAGE_SORT_KEY
-    )
-    parameters.update(cursor_time=cursor_time, cursor_id=cursor_id, row_limit=query.limit + 1)
-    result = await connection.execute(statement, parameters)
+    result = await connection.execute(statement, {**parameters, **build_page_parameters(query)})
     rows, next_cursor = split_page(result.all(), query.limit, lambda row: (row.created_at, row.id))
     column_names = tuple(result.keys())
     items = [dict(zip(column_names, row, strict=True)) for row in rows]

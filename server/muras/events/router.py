@@ -1,6 +1,4 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Request
 
 from muras.clock import get_current_time
 from muras.database import ReadConnection
@@ -9,15 +7,15 @@ from muras.events.filters import EventQuery
 from muras.events.queries import fetch_event
 from muras.events.schemas import Event, EventPage
 from muras.parameters import PathId
+from muras.query_parsing import describe_query, parse_query
 
 router = APIRouter(prefix="/events", tags=["events"])
 
 
-@router.get("")
-async def list_events(
-    query: Annotated[EventQuery, Query()], connection: ReadConnection
-) -> EventPage:
+@router.get("", openapi_extra=describe_query(EventQuery))
+async def list_events(request: Request, connection: ReadConnection) -> EventPage:
     """Events that overlap the range and have not ended, by start and then by distance."""
+    query = parse_query(request, EventQuery)
     return await listing.list_events(connection, query, get_current_time())
 
 

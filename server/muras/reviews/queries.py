@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from muras.accounts.models import User
 from muras.accounts.sessions import Viewer
 from muras.content.visibility import IS_PUBLIC_VENUE
-from muras.newest_first_paging import fetch_page, order_newest_first
-from muras.paging import PageQuery
+from muras.json_rows import select_as_json
+from muras.newest_first_paging import build_page_parameters, fetch_page, order_newest_first
+from muras.paging import PageQuery, split_page
 from muras.reviews import schemas
 from muras.reviews.models import Review, ReviewStatus, UserBlock
 from muras.venues.models import Venue
@@ -27,11 +28,11 @@ SELECT_VENUE_REVIEWS = SELECT_REVIEWS_BY_DATE.where(
     Review.status != ReviewStatus.HIDDEN,
     IS_PUBLIC_VENUE,
 )
-SELECT_UNBLOCKED_VENUE_REVIEWS = SELECT_VENUE_REVIEWS.where(
-    ~exists().where(
-        UserBlock.blocker_id == bindparam("viewer_id"), UserBlock.blocked_id == Review.user_id
-    )
+IS_AUTHOR_BLOCKED = exists().where(
+    UserBlock.blocker_id == bindparam("viewer_id"), UserBlock.blocked_id == Review.user_id
 )
+SELECT_VENUE_REVIEWS_JSON = select_as_json(SELECT_VENUE_REVIEWS)
+SELECT_UNBLOCKED_VENUE_REVIEWS_JSON = select_as_json(SELECT_VENUE_REVIEWS.where(~IS_AUTHOR_BLOCKED))
 SELECT_OWN_REVIEWS = SELECT_REVIEWS_BY_DATE.add_columns(
     VENUE_SUMMARY, IS_PUBLIC_VENUE.label("is_venue_available")
 ).where(Review.user_id == bindparam("user_id"), IS_LISTED_VENUE)
@@ -45,18 +46,15 @@ async def fetch_review(session: AsyncSession, review_id: UUID) -> schemas.Review
 async def list_venue_reviews(
     connection: AsyncConnection, venue_id: UUID, query: PageQuery, viewer: Viewer | None
 ) -> schemas.ReviewPage:
-    statement = SELECT_UNBLOCKED_VENUE_REVIEWS if viewer else SELECT_VENUE_REVIEWS
-    page = await fetch_page(
-        connection,
-        schemas.ReviewPage,
-        statement,
-        query,
-        venue_id=venue_id,
-        viewer_id=viewer.id if viewer else None,
+    rows = await connection.scalars(
+        SELECT_UNBLOCKED_VENUE_REVIEWS_JSON if viewer else SELECT_VENUE_REVIEWS_JSON,
+        {"venue_id": venue_id, "viewer_id": viewer and viewer.id, **build_page_parameters(query)},
     )
-    if not page.items:
+    reviews = [schemas.Review.model_validate_json(row) for row in rows.all()]
+    if not reviews:
         await check_venue_published(connection, venue_id)
-    return page
+    items, next_cursor = split_page(reviews, query.limit, lambda item: (item.created_at, item.id))
+    return schemas.ReviewPage(items=list(items), next_cursor=next_cursor)
 
 
 async def list_own_reviews(

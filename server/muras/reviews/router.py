@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Request
 
 from muras.accounts.dependencies import CurrentUser, OptionalViewer
 from muras.database import DatabaseSession, ReadConnection
 from muras.paging import PageQuery
 from muras.parameters import PathId
+from muras.query_parsing import describe_query, parse_query
 from muras.reviews import blocks, queries, reports, service
 from muras.reviews.schemas import (
     BlockedUserPage,
@@ -24,14 +25,15 @@ router = APIRouter(tags=["reviews"])
 BlockedUserId = Annotated[UUID, Path(alias="userId")]
 
 
-@router.get("/venues/{id}/reviews")
+@router.get("/venues/{id}/reviews", openapi_extra=describe_query(PageQuery))
 async def list_venue_reviews(
     venue_id: PathId,
-    query: Annotated[PageQuery, Query()],
+    request: Request,
     viewer: OptionalViewer,
     connection: ReadConnection,
 ) -> ReviewPage:
     """Newest first. With a valid token, the authors whom the user blocked are left out."""
+    query = parse_query(request, PageQuery)
     return await queries.list_venue_reviews(connection, venue_id, query, viewer)
 
 

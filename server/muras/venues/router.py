@@ -1,9 +1,8 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Request, Response
 
 from muras.database import ReadConnection
 from muras.parameters import PathId
+from muras.query_parsing import describe_query, parse_query
 from muras.venues.catalog import Catalog
 from muras.venues.catalog_cache import CatalogCache
 from muras.venues.queries import fetch_venue
@@ -30,9 +29,10 @@ async def list_venues(request: Request) -> Response:
     return Response(catalog.body, headers=headers, media_type="application/json")
 
 
-@router.get("/search")
-async def search_venues(request: Request, query: Annotated[VenueSearchQuery, Query()]) -> VenuePage:
+@router.get("/search", openapi_extra=describe_query(VenueSearchQuery))
+async def search_venues(request: Request) -> VenuePage:
     """Published venues whose names or aliases match every word of `q`, best match first."""
+    query = parse_query(request, VenueSearchQuery)
     catalog = await get_catalog(request)
     return VenuePage(items=catalog.search_venues(query), next_cursor=None)
 

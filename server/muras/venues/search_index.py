@@ -3,7 +3,7 @@
 from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
-from itertools import pairwise
+from itertools import pairwise, product
 from typing import NamedTuple
 
 from rapidfuzz import process
@@ -45,10 +45,11 @@ class SearchIndex:
         for index, terms in enumerate(documents):
             self._add_document(index, terms)
         self._sorted_words = sorted(self._documents_by_word)
-        self._words_by_affix: dict[str, list[str]] = defaultdict(list)
+        self._sorted_documents = [self._documents_by_word[word] for word in self._sorted_words]
+        self._words_by_affix_and_length: dict[tuple[str, int], list[str]] = defaultdict(list)
         for word in self._sorted_words:
             for affix in list_affixes(word):
-                self._words_by_affix[affix].append(word)
+                self._words_by_affix_and_length[affix, len(word)].append(word)
 
     def find_documents(self, query: str) -> Iterator[int]:
         """Yield the index of each document that matches every required word, best first."""
@@ -79,24 +80,25 @@ class SearchIndex:
     def _match_word(self, word: str) -> Matches:
         forms = list_word_forms(word)
         exact = self._collect_documents(forms)
-        prefix = exact | self._collect_documents(self._find_completions(word))
+        prefix = exact | self._collect_completions(word)
         # A romanized prefix is only approximate: "манас" becomes the start of "manash".
-        similar_words = self._find_completions(romanize_word(word))
+        approximate = prefix.union(*map(self._collect_completions, forms - {word}))
         if len(word) >= MIN_TYPO_WORD_LENGTH and word.isalpha():
-            similar_words += [match for form in forms for match in self._find_corrections(form)]
-        return Matches(exact, prefix, prefix | self._collect_documents(set(similar_words)))
+            corrections = {match for form in forms for match in self._find_corrections(form)}
+            approximate |= self._collect_documents(corrections - forms)
+        return Matches(exact, prefix, approximate)
 
     def _collect_documents(self, words: Iterable[str]) -> set[int]:
         return set().union(*(self._documents_by_word.get(word, ()) for word in words))
 
-    def _find_completions(self, prefix: str) -> list[str]:
+    def _collect_completions(self, prefix: str) -> set[int]:
         start = bisect_left(self._sorted_words, prefix)
-        return self._sorted_words[start : bisect_left(self._sorted_words, prefix + LAST_CODE_POINT)]
+        end = bisect_left(self._sorted_words, prefix + LAST_CODE_POINT)
+        return set().union(*self._sorted_documents[start:end])
 
-    def _find_corrections(self, word: str) -> Iterator[str]:
-        for affix in list_affixes(word):
-            candidates = self._words_by_affix.get(affix, [])
-            matches = process.extract(
-                word, candidates, scorer=OSA.distance, score_cutoff=1, limit=None
-            )
-            yield from (match for match, _distance, _index in matches)
+    def _find_corrections(self, word: str) -> list[str]:
+        candidates = []
+        for key in product(list_affixes(word), range(len(word) - 1, len(word) + 2)):
+            candidates += self._words_by_affix_and_length.get(key, [])
+        matches = process.extract(word, candidates, scorer=OSA.distance, score_cutoff=1, limit=None)
+        return [match for match, _distance, _index in matches]
