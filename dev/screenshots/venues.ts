@@ -22,7 +22,7 @@ scenario('long-name', async ({ page, app, t }) => {
 scenario('scrolled', async ({ page, app, t }) => {
   await app.open(await findVenuePath('оперы и балета'));
   await page.getByText(t('route.copy')).hover();
-  await page.mouse.wheel(0, 520);
+  await page.mouse.wheel(0, 240);
 });
 
 scenario('route', async ({ page, app, t }) => {

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { HeroScreen } from '@/components/hero/HeroScreen';
 import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
+import { ShareButton } from '@/components/links/ShareButton';
 import { LoadErrorScreen } from '@/components/LoadError';
+import { shortenName } from '@/components/shortenName';
 import { Group } from '@/components/ui/Group';
 import { SaveForOfflineRow } from '@/features/downloads/SaveForOfflineRow';
 import { VenueEvents } from '@/features/events/venue/VenueEvents';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
 import { VenueReviews } from '@/features/reviews/VenueReviews';
 import { WriteReviewButton } from '@/features/reviews/WriteReviewButton';
-import { ShareVenueButton } from '@/features/venues/ShareVenueButton';
 import { useVenue } from '@/features/venues/useVenue';
 import { VenueActions } from '@/features/venues/VenueActions';
 import { VenueDetails } from '@/features/venues/VenueDetails';
@@ -35,15 +36,16 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
     );
   }
   const venue = query.data;
+  const name = localize(summary.name).text;
   const coverKeys = summary.coverKey ? [summary.coverKey] : [];
   return (
     <HeroScreen
-      title={localize(summary.name).text}
+      title={shortenName(name)}
       heroHeight={query.isError && !venue ? ERROR_HERO_HEIGHT : HERO_HEIGHT}
       hero={<ImageCarousel imageKeys={venue?.photoKeys ?? coverKeys} />}
       actions={
         <>
-          <ShareVenueButton venue={summary} />
+          <ShareButton text={name} path={`venues/${venueId}`} />
           <FavoriteButton venue={summary} variant="overlay" />
         </>
       }

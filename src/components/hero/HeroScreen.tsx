@@ -15,6 +15,7 @@ import { HeroBar } from './HeroBar';
 
 const MAX_HERO_SHARE = 0.54;
 const BAR_FADE_DISTANCE = 56;
+const BOTTOM_FADE_HEIGHT = 120;
 /** The content starts inside the hero's lower fade. */
 const CONTENT_OVERLAP = 20;
 
@@ -68,7 +69,7 @@ export function HeroScreen({
         <View style={{ height, marginBottom: -CONTENT_OVERLAP }}>
           {hero}
           <EdgeFade edge="top" height={barHeight} color="indigo" opacity={0.55} />
-          <EdgeFade edge="bottom" height="26%" />
+          <EdgeFade edge="bottom" height={BOTTOM_FADE_HEIGHT} />
         </View>
         <View style={{ paddingBottom: sizes.screenMargin + (footer ? 0 : bottomInset) }}>
           {children}

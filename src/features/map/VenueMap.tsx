@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MapMarker, MapPadding } from '@/adapters/map';
 import { useAdapters } from '@/adapters/context';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { shortenName } from '@/components/shortenName';
 import type { Camera } from '@/geo/camera';
 import { useLocalize } from '@/i18n/localize';
 import { useImageUri } from '@/offline/useImageUri';
@@ -11,7 +12,6 @@ import { ClusterMarker } from './markers/ClusterMarker';
 import { hasRoomForLabel } from './markers/labelPlacement';
 import { getRingSegments } from './markers/ringSegments';
 import { SELECTED_MARKER_ANCHOR, SelectedMarker } from './markers/SelectedMarker';
-import { shortenName } from './markers/shortenName';
 import { getVenueMarkerAnchor, VenueMarker } from './markers/VenueMarker';
 
 interface VenueMapProps {

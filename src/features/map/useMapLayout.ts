@@ -17,8 +17,8 @@ export interface MapLayout {
   visibleSize: Size;
   collapsedSheetHeight: number;
   listSheetHeight: number;
-  /** Reaches the chips, so that results show above the keyboard. */
-  searchSheetHeight: number;
+  /** Reaches the chips, so that results clear the keyboard and a message fits a small screen. */
+  fullSheetHeight: number;
   setScreenHeight: (height: number) => void;
   setControlsHeight: (height: number) => void;
   setCardHeight: (height: number) => void;
@@ -45,7 +45,7 @@ export function useMapLayout(hasCard: boolean): MapLayout {
     visibleSize: { width, height: height - top - bottom },
     collapsedSheetHeight,
     listSheetHeight: height * LIST_SHEET_SHARE,
-    searchSheetHeight: height - top,
+    fullSheetHeight: height - top,
     setScreenHeight,
     setControlsHeight,
     setCardHeight,

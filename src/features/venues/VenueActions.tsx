@@ -36,8 +36,8 @@ export function VenueActions({
           onPress={() => navigation.navigate('Tour', { tourId, venueId: venue.id })}
         />
       )}
-      <View className="flex-row gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-2">
+        <View className="grow">
           <RouteButton
             isCompact
             variant={tourId || isTourExpected ? 'secondary' : 'primary'}
@@ -45,7 +45,7 @@ export function VenueActions({
             className="grow"
           />
         </View>
-        <View className="flex-1">{reviewButton}</View>
+        <View className="grow">{reviewButton}</View>
       </View>
     </View>
   );

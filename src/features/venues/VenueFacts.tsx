@@ -7,13 +7,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Venue } from '@/api/generated/types.gen';
 import { TranslationBadge } from '@/components/ContentText';
+import { formatWebsite } from '@/components/links/formatWebsite';
 import { openLink } from '@/components/links/openLink';
 import { showRouteMenu } from '@/components/links/showRouteMenu';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocalize } from '@/i18n/localize';
-import { buildPhoneUrl, formatWebsite } from './contacts';
+import { buildPhoneUrl } from './phoneUrl';
 import { PositionRow } from './PositionRow';
 
 const linkIcon = <Icon icon={ArrowUpRight} size="compact" color="onSurfaceMuted" />;

@@ -3,20 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { ContentText } from '@/components/ContentText';
+import { getTitleVariant } from '@/components/hero/titleVariant';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Stars } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
 import { useDistanceKm } from '@/components/useDistanceKm';
 import { useLocalize } from '@/i18n/localize';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
-
-/** Longer names get a smaller heading, so that the buttons stay on the first screen. */
-const MAX_NAME_LENGTHS = { display: 20, heading1: 42 };
-
-function getNameVariant(name: string): 'display' | 'heading1' | 'heading2' {
-  if (name.length <= MAX_NAME_LENGTHS.display) return 'display';
-  return name.length <= MAX_NAME_LENGTHS.heading1 ? 'heading1' : 'heading2';
-}
 
 export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +25,7 @@ export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
   return (
     <View className="gap-1.5">
       <VenueTypeLabel type={venue.type} detail={t(`regions.${venue.region}`)} />
-      <ContentText role="heading" value={venue.name} variant={getNameVariant(name)} />
+      <ContentText role="heading" value={venue.name} variant={getTitleVariant(name)} />
       <View className="flex-row items-center gap-2">
         {isRated && <Stars rating={venue.ratingAvg} />}
         <Text color="onSurfaceVariant" className="shrink">

@@ -24,7 +24,10 @@ const surfaceStyle: CSSProperties = {
 
 const creditStyle: CSSProperties = {
   position: 'absolute',
-  left: 18,
+  left: 16,
+  padding: '1px 5px',
+  borderRadius: 6,
+  background: colors.overlay,
   font: `9px ${fontFamilies.sans}`,
   color: colors.onSurfaceMuted,
   pointerEvents: 'none',

@@ -23,6 +23,7 @@ export function VenueSheet({ results, panel, layout, onVenuePress }: VenueSheetP
   const hasFix = useCoordinates() !== null;
   const venues = panel.groupVenues ?? results.venues;
   const isLoading = results.isPending && venues.length === 0;
+  const hasMessage = !results.isPending && venues.length === 0;
 
   function getTitle(): string {
     if (panel.groupVenues) return t('map.list.samePosition');
@@ -39,7 +40,9 @@ export function VenueSheet({ results, panel, layout, onVenuePress }: VenueSheetP
   return (
     <ListSheet
       collapsedHeight={layout.collapsedSheetHeight}
-      expandedHeight={panel.isSearching ? layout.searchSheetHeight : layout.listSheetHeight}
+      expandedHeight={
+        panel.isSearching || hasMessage ? layout.fullSheetHeight : layout.listSheetHeight
+      }
       isExpanded={panel.isListOpen}
       onExpandedChange={setExpanded}
       header={

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { Pixel } from '@/geo/mercator';
 import { measureMapWork } from '../measureMapWork';
 import type { Viewport } from '../viewport';
+import { cityPlans } from './cityPlans';
 import { drawCity } from './drawCity';
 import { drawCountry } from './drawCountry';
-import { drawCityName, drawStreetNames } from './drawNames';
-import { cityPlans } from './cityPlans';
+import { drawPlaceName, drawStreetNames } from './drawNames';
+import neighbors from './neighbors.json';
 
+const CITY_NAME_ZOOM = 6.5;
 const STREET_ZOOM = 10.5;
 const STREET_NAME_ZOOM = 13.5;
 
@@ -19,10 +21,13 @@ function drawBasemap(
   const { zoom } = viewport;
   context.setTransform(devicePixelRatio, 0, 0, devicePixelRatio, 0, 0);
   drawCountry(context, viewport);
+  if (zoom < CITY_NAME_ZOOM) {
+    neighbors.forEach(country => drawPlaceName(context, viewport, country, language));
+  }
   for (const plan of cityPlans) {
     if (zoom >= STREET_ZOOM) drawCity(context, viewport, plan);
     if (zoom >= STREET_NAME_ZOOM) drawStreetNames(context, viewport, plan, language);
-    else drawCityName(context, viewport, plan.city, language);
+    else if (zoom >= CITY_NAME_ZOOM) drawPlaceName(context, viewport, plan.city, language);
   }
 }
 

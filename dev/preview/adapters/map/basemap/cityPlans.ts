@@ -10,7 +10,7 @@ import { getArea, projectToFrame, type Area, type Range } from './cityFrame';
 
 const BLOCK_METERS = 170;
 
-export type City = (typeof cities)[number];
+type City = (typeof cities)[number];
 export type Name = Record<string, string>;
 
 export interface Street {

@@ -1,15 +1,15 @@
+import type { Coordinates } from '@/geo/coordinates';
 import type { Pixel } from '@/geo/mercator';
 import { mapColors } from '@/theme/mapStyle';
 import { fontFamilies } from '@/theme/tokens';
 import { projectToScreen, type Viewport } from '../viewport';
 import { alignToFrame, getPixelsPerMeter } from './cityFrame';
-import type { City, CityPlan, Street } from './cityPlans';
+import type { CityPlan, Name, Street } from './cityPlans';
 
 /** A street's name repeats at this interval, in pixels. */
 const NAME_INTERVAL = 520;
-const REGION_ZOOM = 6.5;
 const MINOR_NAME_ZOOM = 14.5;
-const LOCAL_ROAD_NAME_ZOOM = 16;
+const LOCAL_NAME_ZOOM = 16;
 
 function drawName(context: CanvasRenderingContext2D, text = '', pixel: Pixel, angle = 0): void {
   context.save();
@@ -26,23 +26,21 @@ function drawName(context: CanvasRenderingContext2D, text = '', pixel: Pixel, an
   context.restore();
 }
 
-export function drawCityName(
+export function drawPlaceName(
   context: CanvasRenderingContext2D,
   viewport: Viewport,
-  city: City,
+  { name, center }: { name: Name; center: Coordinates },
   language: string,
 ): void {
-  if (viewport.zoom < city.nameZoom) return;
-  const names: Record<string, string> = city.name;
-  const { x, y } = projectToScreen(viewport, city.center);
+  const { x, y } = projectToScreen(viewport, center);
   context.font = `13px ${fontFamilies.sansMedium}`;
-  // Close up, the name clears the city's own cluster; from afar, that would misplace it.
-  drawName(context, names[language], { x, y: viewport.zoom < REGION_ZOOM ? y : y - 36 });
+  // Above the center, where a city's cluster marker lies.
+  drawName(context, name[language], { x, y: y - 36 });
 }
 
 function isNamed({ roadClass }: Street, zoom: number): boolean {
   if (roadClass === 'highway') return true;
-  return zoom >= (roadClass === 'arterial' ? MINOR_NAME_ZOOM : LOCAL_ROAD_NAME_ZOOM);
+  return zoom >= (roadClass === 'arterial' ? MINOR_NAME_ZOOM : LOCAL_NAME_ZOOM);
 }
 
 export function drawStreetNames(
@@ -68,9 +66,8 @@ export function drawStreetNames(
     }
   }
   for (const { name, x, y } of parks) {
-    const isWideEnough = (x[1] - x[0]) * scale > context.measureText(name[language] ?? '').width;
-    const position = { x: ((x[0] + x[1]) / 2) * scale, y: ((y[0] + y[1]) / 2) * scale + 8 };
-    if (isWideEnough) drawName(context, name[language], position);
+    const position = { x: ((x[0] + x[1]) / 2) * scale, y: ((y[0] + y[1]) / 2) * scale };
+    if (viewport.zoom >= LOCAL_NAME_ZOOM) drawName(context, name[language], position);
   }
   context.restore();
 }

@@ -9,7 +9,7 @@ const FORMAL_PARTS = [
   /^.*\b(National|State|Academic) /,
 ];
 
-/** Returns the distinctive part of a venue's official `name`, for the label under its marker. */
+/** Returns the distinctive part of a venue's official `name`, for a marker's label or a bar's title. */
 export function shortenName(name: string): string {
   const quotedName = QUOTED_NAME.exec(name)?.[0];
   if (quotedName) return quotedName;
