@@ -126,6 +126,38 @@ test('a range lists a running exhibition once, and no play of other days', async
   await expect(findEvent(page, 'The Inspector')).toHaveCount(0);
 });
 
+test.describe('with more events than one page holds', () => {
+  test.beforeEach(async ({ page, app, editor }) => {
+    const addEvent = await createProgram(editor);
+    await addEvent('Opening Night', getDay(1));
+    await Promise.all(Array.from({ length: 50 }, () => addEvent('Matinee', getDay(2))));
+    await addEvent('Closing Night', getDay(3));
+    await app.open('/events');
+    await expect(findEvent(page, 'Opening Night')).toBeVisible();
+  });
+
+  test('scrolling reaches the last event', async ({ page }) => {
+    await findEvent(page, 'Opening Night').hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000);
+      expect(await findEvent(page, 'Closing Night').isVisible()).toBe(true);
+    }).toPass();
+  });
+
+  test('opening an event and returning loads no further page', async ({ page }) => {
+    const requestUrls: string[] = [];
+    page.on('request', request => requestUrls.push(request.url()));
+
+    await findEvent(page, 'Opening Night').tap();
+    await expect(page.getByText('Melodies from every region.')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).tap();
+
+    await expect(findEvent(page, 'Opening Night')).toBeVisible();
+    expect(requestUrls.filter(url => url.includes('cursor='))).toEqual([]);
+  });
+});
+
 test('Add to calendar passes the event to the system dialog', async ({ page, app, editor }) => {
   const addEvent = await createProgram(editor);
   const event = await addEvent('Komuz Evening', '2097-01-19');

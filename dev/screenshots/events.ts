@@ -112,7 +112,7 @@ scenario('detail-offline', async ({ page, app, network, t }) => {
   await network.disconnect();
   await page
     .getByRole('button', { name: /\d\d:\d\d/ })
-    .nth(1)
+    .first()
     .tap();
   await page.getByText(t('events.detailsNotSaved')).waitFor();
 });

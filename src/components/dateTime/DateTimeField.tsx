@@ -57,19 +57,19 @@ export function DateTimeField({
           setIsOpen(true);
         }}
         className={clsx(
-          'min-h-control grow flex-row items-center gap-1 rounded-control border bg-surface px-3 py-1.5',
+          'min-h-control grow justify-center rounded-control border bg-surface px-3 py-1.5',
           error ? 'border-danger' : 'border-borderStrong',
         )}
       >
-        <View className="flex-1">
-          <Text variant="caption" color="onSurfaceMuted">
+        <View className="flex-row items-center gap-1">
+          <Text variant="caption" color="onSurfaceMuted" className="flex-1">
             {label}
           </Text>
-          <Text variant="label" color={value ? 'onSurface' : 'onSurfaceMuted'}>
-            {formatValue()}
-          </Text>
+          <Icon icon={MODE_ICONS[mode]} size="small" color="accent" />
         </View>
-        <Icon icon={MODE_ICONS[mode]} size="compact" color="accent" />
+        <Text variant="label" color={value ? 'onSurface' : 'onSurfaceMuted'}>
+          {formatValue()}
+        </Text>
       </Touchable>
       <FieldError message={error} />
       {isOpen && (

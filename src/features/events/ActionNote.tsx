@@ -15,7 +15,7 @@ interface ActionNoteProps {
 export function ActionNote({ icon, text, actionLabel, onPress }: ActionNoteProps): ReactNode {
   return (
     <View className="flex-row items-center gap-2">
-      <Note icon={icon} text={text} className="flex-1" />
+      <Note icon={icon} text={text} className="flex-1 py-1.5" />
       <TextButton label={actionLabel} onPress={onPress} />
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateTimeField } from '@/components/dateTime/DateTimeField';
-import { Chip } from '@/components/ui/Chip';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Day } from '@/i18n/bishkekTime';
 import {
   changeStartDay,
@@ -17,7 +17,7 @@ export function DateRangeFields({ value, today }: { value: DateFilter; today: Da
   const { t } = useTranslation();
   const range = resolveDayRange(value, today);
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <View className="flex-row gap-2">
         <DateTimeField
           mode="date"
@@ -38,16 +38,15 @@ export function DateRangeFields({ value, today }: { value: DateFilter; today: Da
           className="flex-1"
         />
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
-        {DATE_PRESETS.map(preset => (
-          <Chip
-            key={preset}
-            label={t(`events.presets.${preset}`)}
-            isSelected={preset === value}
-            onPress={() => updateFilters({ dates: preset })}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label={t('events.filters.dates')}
+        options={DATE_PRESETS.map(preset => ({
+          value: preset,
+          label: t(`events.presets.${preset}`),
+        }))}
+        value={typeof value === 'string' ? value : null}
+        onChange={preset => preset && updateFilters({ dates: preset })}
+      />
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function FilterSheet({ isOpen, onClose, filters, today }: FilterSheetProp
     >
       <SectionLabel title={t('events.filters.dates')} />
       <DateRangeFields value={filters.dates} today={today} />
-      <SectionLabel title={t('events.filters.category')} className="mt-1" />
+      <SectionLabel title={t('events.filters.category')} className="mt-2" />
       <CategoryGrid value={filters.category} />
       <SectionLabel title={t('events.filters.distance')} className="mt-2" />
       <RadiusControl value={filters.radiusKm} />
