@@ -24,7 +24,7 @@ def split_words(text: str) -> list[str]:
     return WORD_PATTERN.findall(IGNORED_PATTERN.sub("", decomposed.casefold()))
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=2000)
 def romanize_word(word: str) -> str:
     """Return one Latin spelling for all the usual Cyrillic and Latin spellings of `word`."""
     latin = word.translate(SINGLE_LETTERS).translate(DIGRAPHS)

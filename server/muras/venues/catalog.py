@@ -2,44 +2,59 @@
 
 import gzip
 import hashlib
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import islice
-from typing import Any
+from typing import NamedTuple
+
+from pydantic import Field
+from pydantic_core import to_json
 
 from muras.content.inputs import list_translations
-from muras.venues.schemas import VenuePage, VenueSearchQuery, VenueSummary
+from muras.venues.models import Region, VenueType
+from muras.venues.schemas import VenueSearchQuery, VenueSummary
 from muras.venues.search_index import SearchIndex
+
+
+class CatalogVenue(VenueSummary):
+    search_aliases: list[str] = Field(exclude=True)
+
+
+class CatalogEntry(NamedTuple):
+    """A `VenueSummary` is kept as JSON, which takes a fifth of the model's memory."""
+
+    type: VenueType
+    region: Region
+    json: bytes
 
 
 @dataclass(frozen=True)
 class Catalog:
     revision: int
-    venues: list[VenueSummary]
+    entries: list[CatalogEntry]
     search_index: SearchIndex
     body: bytes
     gzip_body: bytes
     etag: str
 
     def search_venues(self, query: VenueSearchQuery) -> list[VenueSummary]:
-        venues = (self.venues[index] for index in self.search_index.find_documents(query.q))
+        entries = (self.entries[index] for index in self.search_index.find_documents(query.q))
         matches = (
-            venue
-            for venue in venues
-            if query.type in (None, venue.type) and query.region in (None, venue.region)
+            VenueSummary.model_validate_json(entry.json)
+            for entry in entries
+            if query.type in (None, entry.type) and query.region in (None, entry.region)
         )
         return list(islice(matches, query.limit))
 
 
 def build_catalog(
-    revision: int, rows: Sequence[Mapping[str, Any]], previous_index: SearchIndex | None
+    revision: int, json_rows: Sequence[str], previous_index: SearchIndex | None
 ) -> Catalog:
-    venues = [VenueSummary.model_validate(row) for row in rows]
-    body = VenuePage(items=venues, next_cursor=None).model_dump_json().encode()
-    documents = [
-        [*list_translations(venue.name), *row["search_aliases"]]
-        for venue, row in zip(venues, rows, strict=True)
-    ]
+    entries, documents = [], []
+    for venue in map(CatalogVenue.model_validate_json, json_rows):
+        entries.append(CatalogEntry(venue.type, venue.region, to_json(venue)))
+        documents.append([*list_translations(venue.name), *venue.search_aliases])
+    body = b'{"items":[%b],"nextCursor":null}' % b",".join(entry.json for entry in entries)
     # Most revisions come from reviews, which change a rating but no name.
     if previous_index and previous_index.documents == documents:
         search_index = previous_index
@@ -47,7 +62,7 @@ def build_catalog(
         search_index = SearchIndex(documents)
     return Catalog(
         revision=revision,
-        venues=venues,
+        entries=entries,
         search_index=search_index,
         body=body,
         gzip_body=gzip.compress(body, compresslevel=6),

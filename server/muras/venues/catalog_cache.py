@@ -7,12 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from muras.content.visibility import IS_PUBLIC_VENUE
 from muras.database import POOL_TIMEOUT_SECONDS
 from muras.errors import ApplicationError, ErrorCode
+from muras.json_rows import select_as_json
 from muras.venues.catalog import Catalog, build_catalog
 from muras.venues.models import CatalogRevision, Venue
 from muras.venues.queries import SUMMARY_COLUMNS
 
 SELECT_REVISION = select(CatalogRevision.transaction_id)
-SELECT_VENUES = (
+SELECT_VENUES_JSON = select_as_json(
     select(*SUMMARY_COLUMNS, Venue.search_aliases)
     .where(IS_PUBLIC_VENUE)
     .order_by(Venue.created_at, Venue.id)
@@ -52,6 +53,6 @@ class CatalogCache:
             revision = (await connection.execute(SELECT_REVISION)).scalar_one()
             if self._catalog and self._catalog.revision == revision:
                 return self._catalog
-            rows = [row._asdict() for row in await connection.execute(SELECT_VENUES)]
+            rows = (await connection.scalars(SELECT_VENUES_JSON)).all()
         previous_index = self._catalog.search_index if self._catalog else None
         return await asyncio.to_thread(build_catalog, revision, rows, previous_index)

@@ -99,7 +99,7 @@ def test_caller_does_not_share_a_read_that_began_before_its_call(db, settings):
             create_venue(db)
             catalog = await cache.get_catalog()
             await earlier_call
-            return len(catalog.venues)
+            return len(catalog.entries)
 
     assert asyncio.run(count_venues_after_a_change()) == 1
 
