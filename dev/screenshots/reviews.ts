@@ -109,6 +109,13 @@ scenario('editor-failed-draft', async ({ page, app, network, t, editor }) => {
   await page.getByText(t('errors.internal_error')).scrollIntoViewIfNeeded();
 });
 
+scenario('editor-draft', async ({ page, app, t, editor }) => {
+  await app.open(`${await findVenuePath()}/review`, { session: editor });
+  await page.getByRole('radio').nth(3).tap();
+  await page.reload();
+  await page.getByText(t('reviews.editor.draftRestored')).waitFor();
+});
+
 scenario('editor-hidden', async ({ page, app, network, t, visitor }) => {
   const { data } = await createApiClient(visitor).get<OwnReviewPage>('/me/reviews?limit=1');
   const items = data.items.map(review => ({ ...review, status: 'hidden' }));

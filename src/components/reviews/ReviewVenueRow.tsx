@@ -5,16 +5,19 @@ import { useLocalize } from '@/i18n/localize';
 import { MediaImage } from '../MediaImage';
 import { Text } from '../ui/Text';
 
+/** Official names run long and differ only at the end, so a longer one gets smaller type. */
+const MAX_SHORT_NAME_LENGTH = 36;
+
 interface ReviewVenueRowProps {
   venue: VenueSummary;
   isCompact?: boolean;
   /** The lines under the venue's name. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Names the venue of a review that is shown away from that venue. */
 export function ReviewVenueRow({ venue, isCompact, children }: ReviewVenueRowProps): ReactNode {
-  const localize = useLocalize();
+  const name = useLocalize()(venue.name).text;
   return (
     <View className="flex-row gap-3">
       <MediaImage
@@ -22,9 +25,12 @@ export function ReviewVenueRow({ venue, isCompact, children }: ReviewVenueRowPro
         size="thumbnail"
         className={isCompact ? 'h-11 w-11 rounded-tile' : 'h-16 w-16 rounded-control'}
       />
-      <View className="flex-1 gap-1">
-        <Text variant="heading3" numberOfLines={2}>
-          {localize(venue.name).text}
+      <View className="flex-1 justify-center gap-1">
+        <Text
+          variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading4' : 'heading3'}
+          numberOfLines={3}
+        >
+          {name}
         </Text>
         {children}
       </View>

@@ -46,9 +46,7 @@ export function ModerationCard({ review }: { review: ModerationReview }): ReactN
     <View role="article" className="mb-3 gap-2.5 rounded-card border border-border bg-surface p-4">
       <View className="flex-row">
         <View className="flex-1">
-          <ReviewVenueRow isCompact venue={review.venue}>
-            <ReviewRatingLine review={review} isAuthorShown />
-          </ReviewVenueRow>
+          <ReviewVenueRow isCompact venue={review.venue} />
         </View>
         <IconButton
           variant="plain"
@@ -59,6 +57,7 @@ export function ModerationCard({ review }: { review: ModerationReview }): ReactN
           className="-mr-3"
         />
       </View>
+      <ReviewRatingLine review={review} isAuthorShown />
       <ReviewText text={review.text} />
       <ReviewPhotos review={review} />
       <ReportBadges review={review} />
