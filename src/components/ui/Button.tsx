@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import type { ColorName } from '@/theme/tokens';
 import { AccentGradient } from './gradients';
 import { Icon } from './Icon';
@@ -50,6 +50,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
+      style={isWrapped && styles.inert}
       className={clsx(
         'flex-row items-center justify-center gap-2 overflow-hidden rounded-control py-1',
         isCompact ? 'min-h-touchTarget px-3' : 'min-h-control px-4',
@@ -80,9 +81,7 @@ export function Button({
       onPress={() => onDisabledPress()}
       className={className}
     >
-      <View className="grow" style={styles.inert}>
-        {button}
-      </View>
+      {button}
     </Pressable>
   );
 }
