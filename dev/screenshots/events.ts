@@ -37,7 +37,7 @@ scenario('list-scrolled', async ({ page, app }) => {
 scenario('list-filtered', async ({ page, app, t }) => {
   await app.grantLocation();
   await app.open('/events');
-  await page.getByRole('switch', { name: t('events.filters.weekendChip') }).tap();
+  await page.getByRole('switch', { name: t('events.presets.weekend') }).tap();
   await page.getByRole('switch', { name: t('events.filters.nearby') }).tap();
   await page.getByRole('switch', { name: t('events.filters.freeChip') }).tap();
 });

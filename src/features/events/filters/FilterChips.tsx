@@ -51,7 +51,7 @@ export function FilterChips({ filters, today, onOpenSheet }: FilterChipsProps): 
         {!hasOtherDates && (
           <Chip
             isToggle
-            label={t('events.filters.weekendChip')}
+            label={t('events.presets.weekend')}
             isApplied={isWeekend}
             onPress={() => applyFilters({ dates: isWeekend ? DEFAULT_FILTERS.dates : 'weekend' })}
           />

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useDistanceKm } from '@/components/useDistanceKm';
 import { getBishkekTime } from '@/i18n/bishkekTime';
 import { useLocalize } from '@/i18n/localize';
-import { joinDetails, useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/i18n/useFormat';
 import { AdmissionLabel } from '../AdmissionLabel';
 import { useEventFormat } from '../eventFormat';
 import { EventLink } from '../EventLink';
@@ -26,10 +26,6 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
   const localize = useLocalize();
   const distanceKm = useDistanceKm(event.venue);
   const isTitleShort = localize(event.title).text.length <= MAX_LARGE_TITLE_LENGTH;
-  const details = joinDetails(
-    distanceKm !== null && t('events.distanceAway', { distance: formatDistance(distanceKm) }),
-    isMultiDay(event) && formatEnd(event, today),
-  );
   return (
     <EventLink
       eventId={event.id}
@@ -48,11 +44,16 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
           <Text variant="small" color="onSurfaceVariant" numberOfLines={3}>
             {localize(event.venue.name).text}
           </Text>
-          {details ? (
+          {distanceKm !== null && (
             <Text variant="small" color="onSurfaceVariant">
-              {details}
+              {t('events.distanceAway', { distance: formatDistance(distanceKm) })}
             </Text>
-          ) : null}
+          )}
+          {isMultiDay(event) && (
+            <Text variant="small" color="accentLight">
+              {formatEnd(event, today)}
+            </Text>
+          )}
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="heading2" color="accentLight">
