@@ -1,10 +1,11 @@
 import type { Session } from '@/api/generated/types.gen';
 import { createApiClient } from './support/api';
 import { pickDateTime } from './support/datePicker';
-import { chooseFiles, getButton, getField, pickVenue, publishRecord } from './support/editorArea';
+import { chooseFiles, pickVenue, publishRecord } from './support/editorArea';
 import { createEvent, createTour, createVenue } from './support/factories/content';
 import { createImageFile } from './support/factories/images';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/signIn';
 
 async function fetchNewestRecord(editor: Session, kind: string) {
   const client = createApiClient(editor);

@@ -1,7 +1,8 @@
 import { App } from './support/App';
-import { chooseRowAction, getButton, getField } from './support/editorArea';
+import { chooseRowAction } from './support/editorArea';
 import { createEvent, createVenue } from './support/factories/content';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/signIn';
 
 test.describe('unpublishing a venue with a published event', () => {
   test.beforeEach(async ({ page, app, editor }) => {

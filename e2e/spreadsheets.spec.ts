@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { chooseFiles, createCsvFile, getButton } from './support/editorArea';
+import { chooseFiles, createCsvFile } from './support/editorArea';
 import { createVenue } from './support/factories/content';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/signIn';
 
 const HEADER = 'name_ru;type;region;lat;lon';
 

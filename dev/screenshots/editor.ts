@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { chooseFiles, createCsvFile, getButton, getField } from '../../e2e/support/editorArea';
+import { chooseFiles, createCsvFile } from '../../e2e/support/editorArea';
 import { createImageFile } from '../../e2e/support/factories/images';
+import { getButton, getField } from '../../e2e/support/signIn';
 import { scenario } from './support/scenario';
 import { findSeededId } from './support/seed';
 

@@ -1,12 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './signIn';
 
 export async function chooseFiles(
   page: Page,

@@ -38,7 +38,7 @@ export function SceneRow({
         className={clsx('h-11 w-15 rounded-tile', isSelected && 'border-2 border-accent')}
       />
       <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption" color={isSelected ? 'accentLight' : idleColor}>

@@ -28,7 +28,12 @@ export function UploadRow({ upload, onRetry, onRemove }: UploadRowProps): ReactN
         onPress={onRemove}
       />
       <View aria-hidden className="h-11 w-15 overflow-hidden rounded-tile bg-surfaceRaised">
-        <Image alt="" source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={{ uri }}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <View className="ml-2.5 flex-1 gap-1.5">
         {errorMessage ? (
