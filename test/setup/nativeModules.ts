@@ -14,6 +14,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('expo-sensors', () => ({
+  DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
+}));
 jest.mock('react-native-maps', () => jest.requireActual('../reactNativeMaps'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-location', () => jest.requireActual('../expoLocation'));

@@ -1,10 +1,6 @@
 import { DeviceMotion } from 'expo-sensors';
 import { nativeDeviceMotion } from './deviceMotion';
 
-jest.mock('expo-sensors', () => ({
-  DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
-}));
-
 function subscribe() {
   const listener = jest.fn();
   const remove = jest.fn();

@@ -4,12 +4,6 @@ import type { DatePickerDialogProps } from '../../datePicker';
 import { IosDialog } from './IosDialog';
 import { nativeDatePicker } from './nativeDatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.requireActual('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-
 function createProps(overrides: Partial<DatePickerDialogProps> = {}): DatePickerDialogProps {
   return {
     mode: 'date',
