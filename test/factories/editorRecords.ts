@@ -31,6 +31,9 @@ export function createEditorVenue(overrides: Partial<EditorVenue> = {}): EditorV
     website: null,
     photoKeys: [],
     searchAliases: [],
+    tourId: null,
+    ratingAvg: 0,
+    reviewCount: 0,
     ...overrides,
   };
 }
