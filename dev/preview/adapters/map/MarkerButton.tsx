@@ -13,6 +13,7 @@ export function MarkerButton({ marker, pixel }: { marker: MapMarker; pixel: Pixe
         left: Math.round(pixel.x),
         top: Math.round(pixel.y),
         transform: `translate(${-100 * marker.anchor.x}%, ${-100 * marker.anchor.y}%)`,
+        width: 'max-content',
         padding: 0,
         border: 0,
         background: 'none',
