@@ -35,6 +35,8 @@ def create_api() -> FastAPI:
         lifespan=run_services,
         docs_url=None,
         redoc_url=None,
+        # Spans and exception events would carry query strings and field values.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused"},
