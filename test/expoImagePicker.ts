@@ -40,9 +40,9 @@ export function resetImagePicker(): void {
 }
 
 export const getCameraPermissionsAsync = async () => state.cameraPermission;
-export const requestCameraPermissionsAsync = getCameraPermissionsAsync;
+export const requestCameraPermissionsAsync = async () => state.cameraPermission;
 export const launchCameraAsync = () => state.result;
-export const launchImageLibraryAsync = launchCameraAsync;
+export const launchImageLibraryAsync = () => state.result;
 
 export async function getPendingResultAsync() {
   const { pendingResult } = state;

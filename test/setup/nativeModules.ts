@@ -1,4 +1,8 @@
-/** Replaces native modules with their vendors' mocks. */
+/** Replaces native modules with their vendors' mocks or with the stand-ins in `test/`. */
+import { Platform } from 'react-native';
+
+// Toasts and tabs then reach their final state at once, instead of rendering during later steps.
+jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
