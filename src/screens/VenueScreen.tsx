@@ -12,6 +12,7 @@ import { VenueEvents } from '@/features/events/venue/VenueEvents';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
 import { VenueReviews } from '@/features/reviews/VenueReviews';
 import { WriteReviewButton } from '@/features/reviews/WriteReviewButton';
+import { AfterFirstFrame } from '@/features/venues/AfterFirstFrame';
 import { useVenue } from '@/features/venues/useVenue';
 import { VenueActions } from '@/features/venues/VenueActions';
 import { VenueDetails } from '@/features/venues/VenueDetails';
@@ -50,23 +51,25 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
         </>
       }
     >
-      <View className="gap-4 px-screenMargin">
-        <VenueHeading venue={summary} />
-        <VenueActions
-          venue={summary}
-          tourId={venue?.tourId ?? null}
-          isLoading={query.isPending}
-          reviewButton={<WriteReviewButton venueId={venueId} />}
-        />
-        <VenueDetails summary={summary} query={query} />
-        {venue && (
-          <Group>
-            <SaveForOfflineRow target={{ venueId }} />
-          </Group>
-        )}
-      </View>
-      {venue && <VenueEvents key={venueId} venueId={venueId} />}
-      {venue && <VenueReviews venue={venue} />}
+      <VenueHeading venue={summary} />
+      <AfterFirstFrame>
+        <View className="gap-4 px-screenMargin pt-4">
+          <VenueActions
+            venue={summary}
+            tourId={venue?.tourId ?? null}
+            isLoading={query.isPending}
+            reviewButton={<WriteReviewButton venueId={venueId} />}
+          />
+          <VenueDetails summary={summary} query={query} />
+          {venue && (
+            <Group>
+              <SaveForOfflineRow target={{ venueId }} />
+            </Group>
+          )}
+        </View>
+        {venue && <VenueEvents key={venueId} venueId={venueId} />}
+        {venue && <VenueReviews venue={venue} />}
+      </AfterFirstFrame>
     </HeroScreen>
   );
 }

@@ -23,7 +23,7 @@ export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
   );
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5 px-screenMargin">
       <VenueTypeLabel type={venue.type} detail={t(`regions.${venue.region}`)} />
       <ContentText role="heading" value={venue.name} variant={getTitleVariant(name)} />
       <View className="flex-row items-center gap-2">
