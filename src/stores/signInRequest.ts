@@ -3,7 +3,11 @@ import { useSessionStore } from './session';
 
 export type SignInReason = 'favorite' | 'review' | 'report' | 'sessionExpired';
 
-type SignInRequest = { reason?: SignInReason };
+type SignInRequest = {
+  reason?: SignInReason;
+  /** Named in the text of the `favorite` reason. */
+  venueName?: string;
+};
 
 /** The navigator opens the sign-in screen when `request` is set. */
 export const useSignInRequestStore = create<{ request: SignInRequest | null }>(() => ({
@@ -15,9 +19,9 @@ function isSignedIn(): boolean {
 }
 
 /** Asks a guest to sign in, and resolves to whether a session exists once the screen closes. */
-export async function requestSignIn(reason?: SignInReason): Promise<boolean> {
+export async function requestSignIn(reason?: SignInReason, venueName?: string): Promise<boolean> {
   if (isSignedIn()) return true;
-  useSignInRequestStore.setState(({ request }) => ({ request: request ?? { reason } }));
+  useSignInRequestStore.setState(({ request }) => ({ request: request ?? { reason, venueName } }));
   return new Promise(resolve => {
     const unsubscribe = useSignInRequestStore.subscribe(({ request }) => {
       if (request) return;

@@ -23,7 +23,7 @@ export function SignInPanel({
   ...layoutProps
 }: SignInPanelProps): ReactNode {
   const { t } = useTranslation();
-  const [reason] = useState(() => useSignInRequestStore.getState().request?.reason);
+  const [request] = useState(() => useSignInRequestStore.getState().request);
   return (
     <AuthLayout
       illustration={towerImage}
@@ -32,7 +32,8 @@ export function SignInPanel({
       {...layoutProps}
     >
       <Text variant="lead" color="onSurfaceVariant">
-        {lead ?? t(`auth.reasons.${reason ?? 'default'}`)}
+        {lead ??
+          t(`auth.reasons.${request?.reason ?? 'default'}`, { venueName: request?.venueName })}
       </Text>
       <CredentialsForm initialMode={initialMode} />
       {footer}

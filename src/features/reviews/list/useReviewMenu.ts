@@ -26,7 +26,7 @@ export function useReviewMenu(review: Review, onReport: (review: Review) => void
   }
 
   async function blockAuthor(): Promise<void> {
-    if (!(await requestSignIn())) return;
+    if (!(await requestSignIn('report'))) return;
     const isConfirmed = await requestConfirmation({
       icon: Ban,
       title: t('reviews.block.title'),
