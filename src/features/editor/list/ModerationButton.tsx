@@ -13,7 +13,7 @@ export function ModerationButton(): ReactNode {
   return (
     <IconButton
       icon={Flag}
-      label={t('editor.moderation')}
+      label={t('moderation.title')}
       badgeCount={counts?.reported}
       onPress={() => navigation.navigate('Moderation')}
     />

@@ -20,7 +20,7 @@ export function EditorPlaceholder({ query }: { query?: UseQueryResult }): ReactN
     if (!isSignedIn) {
       return (
         <EmptyState icon={SquarePen} title={t('reviews.editor.signInTitle')} className="grow">
-          <Button label={t('reviews.editor.signIn')} onPress={() => requestSignIn('review')} />
+          <Button label={t('auth.signIn')} onPress={() => requestSignIn('review')} />
         </EmptyState>
       );
     }
