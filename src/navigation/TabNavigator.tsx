@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useAccountLanguageSync } from '@/features/auth/account/useAccountLanguageSync';
 import { useResumeInterruptedReview } from '@/features/reviews/useResumeInterruptedReview';
 import { EventsScreen } from '@/screens/EventsScreen';
 import { FavoritesScreen } from '@/screens/FavoritesScreen';
@@ -12,6 +13,8 @@ import type { TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  // The tabs stay mounted under every other screen.
+  useAccountLanguageSync();
   useResumeInterruptedReview();
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -4,7 +4,7 @@ import { startSession, useSessionStore } from '@/stores/session';
 import { createErrorBody, getRequests, matchPath, mockApi, setOffline } from '../../test/api';
 import { createSession } from '../../test/factories/accounts';
 import { renderApp } from '../../test/render';
-import { fillField, pressButton } from '../../test/userActions';
+import { fillField, pressButton, pressControl } from '../../test/userActions';
 
 function renderSignedIn(overrides: Partial<User> = {}) {
   startSession(createSession(overrides));
@@ -17,17 +17,18 @@ afterEach(() => jest.useRealTimers());
 it('changes the language for a guest without a request', async () => {
   await renderApp('Settings');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Кыргызча' }));
+  await pressControl('radio', 'Кыргызча');
 
   expect(await screen.findByRole('heading', { name: 'Жөндөөлөр' })).toBeOnTheScreen();
   expect(getRequests('patch', '/me')).toEqual([]);
 });
 
-it('saves a language that was chosen offline once the connection returns', async () => {
+it('saves a language that was chosen offline when the connection returns after Settings closed', async () => {
   mockApi.onPatch(matchPath('/me')).reply(200, createSession({ language: 'ru' }).user);
   await renderSignedIn();
   setOffline(true);
-  await userEvent.press(screen.getByRole('radio', { name: 'Русский' }));
+  await pressControl('radio', 'Русский');
+  await pressButton('Назад');
 
   setOffline(false);
 

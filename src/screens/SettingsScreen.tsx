@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { AccountSection } from '@/features/auth/account/AccountSection';
-import { useAccountLanguageSync } from '@/features/auth/account/useAccountLanguageSync';
 import { OfflineDataSection } from '@/features/downloads/OfflineDataSection';
 import { LanguageSection } from '@/features/profile/LanguageSection';
 import { PublisherFooter } from '@/features/profile/PublisherFooter';
@@ -10,7 +9,6 @@ import { BlockedAuthorsSection } from '@/features/reviews/BlockedAuthorsSection'
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  useAccountLanguageSync();
   return (
     <ScrollScreen title={t('profile.settings.title')} className="gap-6">
       <LanguageSection />

@@ -1,9 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { requestSignIn } from '@/stores/signInRequest';
 import { createErrorBody, getRequests, matchPath, mockApi, setOffline } from '../../test/api';
 import { createSession } from '../../test/factories/accounts';
 import { renderApp } from '../../test/render';
-import { fillField, pressButton } from '../../test/userActions';
+import { fillField, pressButton, pressControl } from '../../test/userActions';
 
 async function submitSignIn() {
   await fillField('E-mail', ' aigerim@example.org ');
@@ -45,6 +45,16 @@ it('declines a sign-in request when the screen is closed', async () => {
   await pressButton('Close');
 
   expect(onSettled).toHaveBeenCalledWith(false);
+});
+
+it('saves the device’s language to an account that has another', async () => {
+  mockApi.onPost(matchPath('/auth/login')).reply(200, createSession({ language: 'ky' }));
+  mockApi.onPatch(matchPath('/me')).reply(200, createSession({ language: 'en' }).user);
+  await renderApp('SignIn');
+
+  await submitSignIn();
+
+  await waitFor(() => expect(getRequests('patch', '/me')[0]?.body).toEqual({ language: 'en' }));
 });
 
 it('keeps the input beside the error for a wrong password', async () => {
@@ -99,7 +109,7 @@ it('says that an address already has an account', async () => {
 it('keeps the address when the mode changes', async () => {
   await fillSignUp();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Sign in' }));
+  await pressControl('radio', 'Sign in');
 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('aigerim@example.org');
 });

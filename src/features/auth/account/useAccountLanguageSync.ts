@@ -4,7 +4,7 @@ import { useSessionStore } from '@/stores/session';
 import { useSettingsStore } from '@/stores/settings';
 import { useUpdateUser } from './useUpdateUser';
 
-/** Saves the device's language to the account. A failed save is repeated on the next mount. */
+/** Saves the device's language to the account. A failed save repeats on reconnection or restart. */
 export function useAccountLanguageSync(): void {
   const language = useSettingsStore(state => state.language);
   const accountLanguage = useSessionStore(state => state.session?.user.language);
