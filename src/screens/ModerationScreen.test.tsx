@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ModerationReview } from '@/api/generated/types.gen';
 import { startSession } from '@/stores/session';
 import { createErrorBody, createPage, getRequests, matchPath, mockApi } from '../../test/api';
+import { installFakeClock } from '../../test/clock';
 import { createSession } from '../../test/factories/accounts';
 import { createModerationReview } from '../../test/factories/reviews';
 import { renderApp } from '../../test/render';
@@ -66,4 +67,37 @@ it('lifts a suspension from the review’s menu', async () => {
   await pressButton('Lift suspension');
 
   expect(await screen.findByText('Daniyar can write again')).toBeOnTheScreen();
+});
+
+describe('while the screen is open', () => {
+  installFakeClock('2027-01-16T04:00:00Z');
+
+  it('lists a newly reported review', async () => {
+    await renderQueue();
+    const newReview = createModerationReview({ text: 'Cheap watches for sale.' });
+    mockApi.onGet(matchPath('/editor/reviews')).reply(200, createPage([newReview]));
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(await screen.findByText('Cheap watches for sale.')).toBeOnTheScreen();
+  });
+
+  it('updates the count of a queue', async () => {
+    await renderQueue();
+    const counts = { reported: 2, fewReports: 0, hidden: 0 };
+    mockApi.onGet(matchPath('/editor/reviews/counts')).reply(200, counts);
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(await screen.findByRole('tab', { name: 'Reported · 2' })).toBeOnTheScreen();
+  });
+
+  it('stops polling under another screen', async () => {
+    await renderQueue();
+    await pressButton('Suspended authors');
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(getRequests('get', '/editor/reviews')).toHaveLength(1);
+  });
 });

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBottomInset } from '@/components/ui/insets';
 import { Note } from '@/components/ui/Note';
+import { usePollingOptions } from '@/components/usePollingOptions';
 import { sizes } from '@/theme/tokens';
 import { ModerationCard } from './ModerationCard';
 
@@ -19,9 +20,8 @@ export function QueueList({ queue }: { queue: ModerationQueue }): ReactNode {
   const query = useInfiniteQuery({
     ...listModerationReviewsInfiniteOptions({ query: { queue } }),
     ...cursorPaging,
+    ...usePollingOptions(),
     select: flattenPages,
-    // A report is not announced by live updates.
-    staleTime: 0,
   });
   const hint = t(`moderation.hints.${queue}`);
 

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getModerationCountsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { ModerationCounts } from '@/api/generated/types.gen';
 import { ModerationQueue } from '@/api/generated/types.gen';
+import { useModerationCounts } from '@/components/reviews/useModerationCounts';
 import { SectionTabs } from '@/components/ui/SectionTabs';
 import { joinDetails } from '@/i18n/useFormat';
 
@@ -20,7 +19,7 @@ interface QueueTabsProps {
 
 export function QueueTabs({ queue, onChange }: QueueTabsProps): ReactNode {
   const { t } = useTranslation();
-  const { data: counts } = useQuery({ ...getModerationCountsOptions(), staleTime: 0 });
+  const counts = useModerationCounts();
   const options = Object.values(ModerationQueue).map(value => {
     const count = counts?.[COUNT_FIELDS[value]] ?? 0;
     return {

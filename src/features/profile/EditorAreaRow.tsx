@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getModerationCountsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useModerationCounts } from '@/components/reviews/useModerationCounts';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 
 export function EditorAreaRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useQuery(getModerationCountsOptions()).data?.reported ?? 0;
+  const count = useModerationCounts()?.reported ?? 0;
   return (
     <View className="rounded-group border border-accent/40 bg-accent/10">
       <ListRow
