@@ -16,5 +16,7 @@ export interface FormDefinition<Saved, Values, Input> {
   createSchema: (t: TFunction) => z.ZodType<Input, Values>;
   /** Returns the values of `record`, or those of an empty form. */
   createValues: (record: Saved | null) => Values;
+  /** Repairs references that a merge of two editors' changes has broken. */
+  normalizeValues?: (values: Values) => Values;
   listTexts: (values: Values) => LocalizedText[];
 }

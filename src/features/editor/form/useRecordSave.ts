@@ -32,7 +32,7 @@ export function useRecordSave<
   Values extends RecordValues,
   Input extends { status: EventStatus },
 >({
-  definition: { kind, api, createValues },
+  definition: { kind, api, createValues, normalizeValues = values => values },
   form,
   initialRecord,
   onError,
@@ -44,7 +44,7 @@ export function useRecordSave<
   /** Bases the form on `newRecord` and keeps whatever was typed since `baseValues`. */
   function rebaseForm(newRecord: Saved, baseValues: Values): void {
     const newValues = createValues(newRecord);
-    const mergedValues = mergeValues(baseValues, form.getValues(), newValues);
+    const mergedValues = normalizeValues(mergeValues(baseValues, form.getValues(), newValues));
     setRecord(newRecord);
     form.reset(newValues);
     form.reset({ ...mergedValues, status: newValues.status }, { keepDefaultValues: true });

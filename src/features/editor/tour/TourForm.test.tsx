@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createErrorBody, matchPath, mockApi } from '../../../../test/api';
 import { mockUpdate, saveRecord } from '../../../../test/editorArea';
 import { createEditorTour, createNamedScene } from '../../../../test/factories/editorRecords';
 import { renderWithProviders } from '../../../../test/render';
@@ -71,4 +72,30 @@ it('refuses to publish without a scene', async () => {
   await pressButton('Publish');
 
   expect(await screen.findByText('Publishing needs at least one scene')).toBeOnTheScreen();
+});
+
+describe('after another editor replaced the second scene', () => {
+  async function placeHotspotAndMerge() {
+    const scenes = [createNamedScene('Hall'), createNamedScene('Roof')];
+    mockApi.onGet(matchPath(PATH)).reply(200, createEditorTour({ version: 2, scenes }));
+    mockApi.onPut(matchPath(PATH)).replyOnce(409, createErrorBody('stale_version'));
+    await renderForm({ scenes: [createNamedScene('Hall'), createNamedScene('Yard')] });
+    await pressButton('Place hotspot');
+    await pressButton('Save');
+    await pressButton('Combine changes');
+    await screen.findByText('Combined. Check the form and save.');
+    return saveRecord(PATH);
+  }
+
+  it('keeps that editor’s new scene', async () => {
+    const { scenes } = await placeHotspotAndMerge();
+
+    expect(scenes.map(scene => scene.id)).toEqual(['Hall', 'Roof']);
+  });
+
+  it('drops the hotspot to the removed scene', async () => {
+    const { scenes } = await placeHotspotAndMerge();
+
+    expect(scenes[0].hotspots).toEqual([]);
+  });
 });

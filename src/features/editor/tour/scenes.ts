@@ -24,9 +24,18 @@ export function removeHotspot(scene: Scene, toSceneId: string): Scene {
   return { ...scene, hotspots: scene.hotspots.filter(hotspot => hotspot.toSceneId !== toSceneId) };
 }
 
+/** Removes the hotspots whose target is not among `scenes`. */
+export function removeDanglingHotspots(scenes: Scene[]): Scene[] {
+  const sceneIds = new Set(scenes.map(scene => scene.id));
+  return scenes.map(scene => ({
+    ...scene,
+    hotspots: scene.hotspots.filter(({ toSceneId }) => sceneIds.has(toSceneId)),
+  }));
+}
+
 /** Also removes the hotspots that lead to the scene. */
 export function removeScene(scenes: Scene[], sceneId: string): Scene[] {
-  return scenes.filter(scene => scene.id !== sceneId).map(scene => removeHotspot(scene, sceneId));
+  return removeDanglingHotspots(scenes.filter(scene => scene.id !== sceneId));
 }
 
 /** Replaces the scene's hotspot to the same target. Returns null when the scene is full. */

@@ -11,6 +11,7 @@ import {
 import type { FormDefinition } from '../form/formDefinition';
 import type { RecordForm } from '../form/useRecordForm';
 import { tourApi, type RecordInput } from '../records/recordApi';
+import { removeDanglingHotspots } from './scenes';
 
 type TourInput = RecordInput<TourUpdate>;
 
@@ -50,5 +51,6 @@ export const tourDefinition: FormDefinition<EditorTour, TourValues, TourInput> =
     scenes: tour?.scenes ?? [],
     status: tour?.status ?? 'draft',
   }),
+  normalizeValues: values => ({ ...values, scenes: removeDanglingHotspots(values.scenes) }),
   listTexts: ({ scenes }) => scenes.map(scene => scene.title),
 };
