@@ -28,12 +28,15 @@ export function TranslationBadge({ isCentered }: { isCentered?: boolean }): Reac
 
 interface ContentTextProps extends Omit<TextProps, 'children'> {
   value: LocalizedText;
+  /** Transforms the text of the displayed language. */
+  formatText?: (text: string) => string;
   isCentered?: boolean;
 }
 
 /** A content field in the selected language, marked if it fell back and omitted if it is blank. */
 export function ContentText({
   value,
+  formatText,
   isCentered,
   className,
   ...textProps
@@ -43,7 +46,7 @@ export function ContentText({
   return (
     <View className={clsx('gap-1', className)}>
       <Text className={clsx(isCentered && 'text-center')} {...textProps}>
-        {text}
+        {formatText ? formatText(text) : text}
       </Text>
       {isFallback && <TranslationBadge isCentered={isCentered} />}
     </View>

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { useLocalize } from '@/i18n/localize';
+import { getNameVariant, shortenLongName } from '../longName';
 import { MediaImage } from '../MediaImage';
 import { Text } from '../ui/Text';
-
-/** Official names run long and differ only at the end, so a longer one gets smaller type. */
-const MAX_SHORT_NAME_LENGTH = 36;
 
 interface ReviewVenueRowProps {
   venue: VenueSummary;
@@ -17,7 +15,7 @@ interface ReviewVenueRowProps {
 
 /** Names the venue of a review that is shown away from that venue. */
 export function ReviewVenueRow({ venue, isCompact, children }: ReviewVenueRowProps): ReactNode {
-  const name = useLocalize()(venue.name).text;
+  const name = shortenLongName(useLocalize()(venue.name).text);
   return (
     <View className="flex-row gap-3">
       <MediaImage
@@ -26,10 +24,7 @@ export function ReviewVenueRow({ venue, isCompact, children }: ReviewVenueRowPro
         className={isCompact ? 'h-11 w-11 rounded-tile' : 'h-16 w-16 rounded-control'}
       />
       <View className="flex-1 justify-center gap-1">
-        <Text
-          variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading4' : 'heading3'}
-          numberOfLines={3}
-        >
+        <Text variant={getNameVariant(name)} numberOfLines={3}>
           {name}
         </Text>
         {children}

@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VenueSummary } from '@/api/generated/types.gen';
-import { shortenName } from '@/components/shortenName';
+import { shortenLongName } from '@/components/longName';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { IconButton, type IconButtonVariant } from '@/components/ui/IconButton';
 import { useRequireConnection } from '@/components/useRequireConnection';
@@ -20,7 +20,7 @@ interface FavoriteButtonProps {
 
 export function FavoriteButton({ venue, variant }: FavoriteButtonProps): ReactNode {
   const { t } = useTranslation();
-  const venueName = shortenName(useLocalize()(venue.name).text);
+  const venueName = shortenLongName(useLocalize()(venue.name).text);
   const requireConnection = useRequireConnection();
   const setFavorite = useSetFavorite();
   const isFavorite = hasVenue(useFavorites().favorites, venue.id);

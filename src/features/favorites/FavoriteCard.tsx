@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContentText } from '@/components/ContentText';
+import { shortenLongName } from '@/components/longName';
 import { MediaImage } from '@/components/MediaImage';
 import { RatingLine } from '@/components/RatingLine';
 import { VenueTypeLabel } from '@/components/TypeLabel';
@@ -55,6 +56,7 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
         <VenueTypeLabel type={venue.type} />
         <ContentText
           value={venue.name}
+          formatText={shortenLongName}
           variant="heading3"
           color={isAvailable ? 'onSurface' : 'onSurfaceMuted'}
           numberOfLines={3}

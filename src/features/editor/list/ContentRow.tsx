@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EditorListItem } from '@/api/generated/types.gen';
+import { getNameVariant, shortenLongName } from '@/components/longName';
 import { MediaImage } from '@/components/MediaImage';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,7 +30,10 @@ export function ContentRow({ kind, item, onPress, onMenuPress }: ContentRowProps
   const formatStartTime = useStartTimeFormat();
   const title = localize(item.title).text;
   const details = item.startsAt
-    ? joinDetails(formatStartTime(item.startsAt), item.venueName && localize(item.venueName).text)
+    ? joinDetails(
+        formatStartTime(item.startsAt),
+        item.venueName && shortenLongName(localize(item.venueName).text),
+      )
     : joinDetails(
         item.venueType && t(`venueTypes.${item.venueType}`),
         item.section && t(`articleSections.${item.section}`),
@@ -55,7 +59,7 @@ export function ContentRow({ kind, item, onPress, onMenuPress }: ContentRowProps
           </View>
         )}
         <View className="flex-1 gap-0.5">
-          <Text variant="heading3" numberOfLines={2}>
+          <Text variant={getNameVariant(title)} numberOfLines={3}>
             {title}
           </Text>
           <Text variant="small" color="onSurfaceMuted" numberOfLines={1}>

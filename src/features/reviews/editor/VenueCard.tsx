@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getVenueOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { shortenLongName } from '@/components/longName';
 import { MediaImage } from '@/components/MediaImage';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,7 @@ export function VenueCard({ venueId, knownVenue, children }: VenueCardProps): Re
           <View className="flex-1 gap-1">
             <VenueTypeLabel type={venue.type} />
             <Text variant="heading3" numberOfLines={3}>
-              {localize(venue.name).text}
+              {shortenLongName(localize(venue.name).text)}
             </Text>
             <Text variant="small" color="onSurfaceMuted">
               {t(`regions.${venue.region}`)}
