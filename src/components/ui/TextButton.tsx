@@ -6,6 +6,8 @@ import { Touchable } from './Touchable';
 
 interface TextButtonProps {
   label: string;
+  /** Replaces `label` for a screen reader, where several buttons have the same one. */
+  accessibilityLabel?: string;
   onPress: () => void;
   color?: ColorName;
   className?: string;
@@ -14,12 +16,14 @@ interface TextButtonProps {
 /** A gold text action with a full-size touch target. */
 export function TextButton({
   label,
+  accessibilityLabel,
   onPress,
   color = 'accentLight',
   className,
 }: TextButtonProps): ReactNode {
   return (
     <Touchable
+      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       className={clsx('min-h-touchTarget min-w-touchTarget justify-center', className)}
     >

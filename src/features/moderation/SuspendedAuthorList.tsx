@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { listSuspendedUsersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPaging, flattenPages } from '@/api/paging';
 import { PagedList } from '@/components/PagedList';
-import { AuthorAvatar } from '@/components/reviews/AuthorAvatar';
+import { AuthorRow } from '@/components/reviews/AuthorRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { useBottomInset } from '@/components/ui/insets';
-import { ListRow } from '@/components/ui/ListRow';
-import { TextButton } from '@/components/ui/TextButton';
 import { sizes } from '@/theme/tokens';
 import { useSetSuspended } from './useSetSuspended';
 
@@ -32,15 +30,11 @@ export function SuspendedAuthorList(): ReactNode {
       keyExtractor={author => author.id}
       renderItem={({ item: { id, displayName: name } }) => (
         <Group className="mb-2">
-          <ListRow
-            title={name}
-            leading={<AuthorAvatar userId={id} name={name} />}
-            trailing={
-              <TextButton
-                label={t('moderation.suspension.liftShort')}
-                onPress={() => setSuspended({ id, name, isSuspended: false })}
-              />
-            }
+          <AuthorRow
+            userId={id}
+            name={name}
+            actionLabel={t('moderation.suspension.liftShort')}
+            onAction={() => setSuspended({ id, name, isSuspended: false })}
           />
         </Group>
       )}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { listBlockedUsersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPaging, flattenPages } from '@/api/paging';
 import { getErrorMessage } from '@/components/errorMessages';
-import { AuthorAvatar } from '@/components/reviews/AuthorAvatar';
+import { AuthorRow } from '@/components/reviews/AuthorRow';
 import { Group } from '@/components/ui/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionHeader';
@@ -43,16 +43,12 @@ export function BlockedAuthorsSection(): ReactNode {
           />
         )}
         {authors.map(({ userId, displayName: name }) => (
-          <ListRow
+          <AuthorRow
             key={userId}
-            title={name}
-            leading={<AuthorAvatar userId={userId} name={name} />}
-            trailing={
-              <TextButton
-                label={t('reviews.block.unblock')}
-                onPress={() => setBlocked({ userId, name, isBlocked: false })}
-              />
-            }
+            userId={userId}
+            name={name}
+            actionLabel={t('reviews.block.unblock')}
+            onAction={() => setBlocked({ userId, name, isBlocked: false })}
           />
         ))}
       </Group>
