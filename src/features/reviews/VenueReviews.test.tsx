@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { Review } from '@/api/generated/types.gen';
 import { startSession } from '@/stores/session';
 import {
@@ -14,7 +14,7 @@ import { createOwnReview, createReview } from '../../../test/factories/reviews';
 import { createVenue } from '../../../test/factories/venues';
 import { renderApp } from '../../../test/render';
 import { REVIEWS_PATH, VENUE_ID } from '../../../test/reviewEditor';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressControl } from '../../../test/userActions';
 
 const venue = createVenue({
   id: VENUE_ID,
@@ -110,6 +110,18 @@ it('disables Write review while offline and says why', async () => {
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
 });
 
+it('does not offer to block an author who signs in to block themselves', async () => {
+  await renderReviews([createOwnReview()]);
+  await pressButton('More actions: Aigerim');
+  await pressButton('Block author');
+  await screen.findByText('Sign in to report a review or block its author.');
+
+  act(() => startSession(createSession()));
+
+  expect(await screen.findByText('This is your own review')).toBeOnTheScreen();
+  expect(screen.queryByText('Block this author?')).not.toBeOnTheScreen();
+});
+
 describe('signed in', () => {
   beforeEach(() => startSession(createSession()));
 
@@ -119,7 +131,7 @@ describe('signed in', () => {
 
     await pressButton('More actions: Daniyar');
     await pressButton('Report');
-    await userEvent.press(await screen.findByRole('radio', { name: /^Offensive/ }));
+    await pressControl('radio', /^Offensive/);
     await pressButton('Send report');
 
     await screen.findByText('Thank you. Report sent.');

@@ -5,7 +5,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { Review } from '@/api/generated/types.gen';
 import { requestConfirmation, showMenu } from '@/components/ui/overlays';
+import { showToast } from '@/components/ui/toast';
 import { useRequireConnection } from '@/components/useRequireConnection';
+import { useSessionStore } from '@/stores/session';
 import { requestSignIn } from '@/stores/signInRequest';
 import { useDeleteReview } from '../useDeleteReview';
 import { useOpenReviewEditor } from '../useOpenReviewEditor';
@@ -21,12 +23,20 @@ export function useReviewMenu(review: Review, onReport: (review: Review) => void
   const setBlocked = useSetBlocked();
   const { userId, authorName: name } = review;
 
+  /** A guest may turn out to be the author, who can neither report nor block themselves. */
+  async function requestReaderSignIn(): Promise<boolean> {
+    if (!(await requestSignIn('report'))) return false;
+    const isAuthor = useSessionStore.getState().dataOwnerId === userId;
+    if (isAuthor) showToast(t('reviews.ownReviewNotice'));
+    return !isAuthor;
+  }
+
   async function reportReview(): Promise<void> {
-    if (await requestSignIn('report')) onReport(review);
+    if (await requestReaderSignIn()) onReport(review);
   }
 
   async function blockAuthor(): Promise<void> {
-    if (!(await requestSignIn('report'))) return;
+    if (!(await requestReaderSignIn())) return;
     const isConfirmed = await requestConfirmation({
       icon: Ban,
       title: t('reviews.block.title'),
