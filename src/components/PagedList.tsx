@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showErrorToast } from './errorMessages';
 import { LoadError } from './LoadError';
 import { ListSkeleton } from './ui/Skeleton';
 import { TextButton } from './ui/TextButton';
@@ -40,7 +41,13 @@ export function PagedList<Item>({
   function renderNextPageState(): ReactElement {
     if (query.isFetchingNextPage) return <ListSkeleton rowCount={1} />;
     return (
-      <TextButton label={t('common.showMore')} onPress={loadNextPage} className="self-center" />
+      <TextButton
+        label={t('common.showMore')}
+        onPress={() =>
+          query.fetchNextPage({ cancelRefetch: false, throwOnError: true }).catch(showErrorToast)
+        }
+        className="self-center"
+      />
     );
   }
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Review } from '@/api/generated/types.gen';
 import { startSession } from '@/stores/session';
 import {
@@ -61,6 +61,17 @@ it('loads the next page of the full list with its cursor', async () => {
     {},
     { cursor: 'cursor-2' },
   ]);
+});
+
+it('says why Show more failed in the full list', async () => {
+  mockReviews().replyOnce(200, createPage([createReview()], 'cursor-2'));
+  mockReviews().reply(429, createErrorBody('rate_limited'));
+  await renderApp('VenueReviews', { venueId: VENUE_ID });
+  await waitFor(() => expect(getRequests('get', REVIEWS_PATH)).toHaveLength(2));
+
+  await pressButton('Show more');
+
+  expect(await screen.findByText('Too many attempts. Try again later.')).toBeOnTheScreen();
 });
 
 it('offers a retry when the reviews fail to load', async () => {
