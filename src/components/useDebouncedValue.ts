@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 
-/** Returns `value` once it has stayed the same for a pause in typing. */
+/** Returns `value` once it has stayed the same for `DEBOUNCE_DELAY_MS`. */
 export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [value]);
   return debouncedValue;

@@ -33,8 +33,8 @@ export function useCoordinates(): Coordinates | null {
 }
 
 function storePermission(response: Location.LocationPermissionResponse): LocationPermission {
-  const refusal = response.canAskAgain ? 'requestable' : 'blocked';
-  const permission = response.granted ? 'granted' : refusal;
+  const deniedPermission = response.canAskAgain ? 'requestable' : 'blocked';
+  const permission = response.granted ? 'granted' : deniedPermission;
   useLocationStore.setState({ permission });
   return permission;
 }

@@ -40,9 +40,9 @@ export function AuthLayout({
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const paddingBottom = bottomPadding ?? bottomInset + sizes.floatingMargin;
-  const freeHeight = useWindowDimensions().height - reservedHeight - paddingBottom;
+  const availableHeight = useWindowDimensions().height - reservedHeight - paddingBottom;
   const minHeight = topInset + sizes.navigationBar + sizes.touchTarget;
-  const height = Math.min(Math.max(freeHeight, minHeight), MAX_ILLUSTRATION_HEIGHT);
+  const height = Math.min(Math.max(availableHeight, minHeight), MAX_ILLUSTRATION_HEIGHT);
   return (
     <View className="flex-1 bg-background">
       <FormScrollView className="">

@@ -35,14 +35,14 @@ export function DisplayNameForm(): ReactNode {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
 
-  function confirmSave(): void {
+  function handleSaved(): void {
     showToast(t('auth.account.nameSaved'), { icon: Check });
     void invalidateOperations(queryClient, ['listVenueReviews', 'listMyReviews']);
   }
 
   const submit = requireConnection(
     form.handleSubmit(values =>
-      mutate(values, { onSuccess: confirmSave, onError: error => showServerErrors(form, error) }),
+      mutate(values, { onSuccess: handleSaved, onError: error => showServerErrors(form, error) }),
     ),
   );
 

@@ -17,7 +17,7 @@ interface FormControlProps<Values extends FieldValues, Input, Name extends Field
   ) => ReactNode;
 }
 
-/** Binds a control that cannot take focus to a field, and scrolls to it when the field is refused. */
+/** Binds a control that cannot take focus to a field, and scrolls to it when the field is invalid. */
 export function FormControl<Values extends FieldValues, Input, Name extends FieldPath<Values>>({
   control,
   name,

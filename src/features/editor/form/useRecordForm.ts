@@ -40,7 +40,7 @@ export interface RecordForm<Saved, Values extends RecordValues, Input> {
 interface RecordFormOptions<Values> {
   /** Replaces the values that the definition derives from the record. */
   initialValues?: Values;
-  /** Receives the paths of the refused fields, to bring a hidden one into view. */
+  /** Receives the paths of the invalid fields, to bring a hidden one into view. */
   onFieldErrors?: (paths: string[]) => void;
 }
 
@@ -67,13 +67,13 @@ export function useRecordForm<
     definition,
     form,
     initialRecord,
-    onError: showRefusal,
+    onError: showSaveError,
   });
   const { isDirty, isSubmitted } = form.formState;
   const hasUnsavedChanges = isDirty || images.pendingCount > 0;
   useUnsavedChangesGuard(hasUnsavedChanges);
 
-  // Some rules span two fields, so after a refused save each edit validates the whole form.
+  // Some rules span two fields, so after a failed save each edit validates the whole form.
   useEffect(() => {
     if (!isSubmitted) return undefined;
     return form.subscribe({
@@ -84,17 +84,17 @@ export function useRecordForm<
     });
   }, [form, isSubmitted]);
 
-  function revealFields(paths: string[]): void {
+  function showInvalidFields(paths: string[]): void {
     setLanguage(paths.map(getPathLanguage).find(Boolean) ?? language);
     onFieldErrors?.(paths);
     showToast(t('editor.form.invalid'), { icon: CircleAlert });
   }
 
-  function showRefusal(error: unknown): void {
+  function showSaveError(error: unknown): void {
     const paths = showServerErrors(form, error);
     const fieldName = paths[0]?.split('.')[0];
     if (!fieldName) return;
-    revealFields(paths);
+    showInvalidFields(paths);
     form.setFocus(fieldName as FieldPath<Values>);
   }
 
@@ -108,7 +108,7 @@ export function useRecordForm<
     );
     void form.handleSubmit(
       input => saveInput(input),
-      errors => revealFields(listErrorPaths(errors)),
+      errors => showInvalidFields(listErrorPaths(errors)),
     )();
   }
 

@@ -43,7 +43,7 @@ export function ScenesField({
   const viewRef = useRef<View>(null);
   const scrollToField = useScrollToField();
   const getScenes = (): Scene[] => form.getValues('scenes');
-  const freeCount = MAX_SCENE_COUNT - scenes.length - images.pendingCount;
+  const remainingSceneCount = MAX_SCENE_COUNT - scenes.length - images.pendingCount;
   const selectedIndex = Math.max(
     0,
     scenes.findIndex(({ id }) => id === selectedId),
@@ -55,7 +55,7 @@ export function ScenesField({
   }
 
   function addPanoramas(): void {
-    images.addImages(freeCount, addScene);
+    images.addImages(remainingSceneCount, addScene);
   }
 
   function updateScene(newScene: Scene): void {
@@ -108,7 +108,7 @@ export function ScenesField({
         <SectionHeader
           title={t('editor.tour.scenes')}
           trailing={
-            freeCount > 0 && (
+            remainingSceneCount > 0 && (
               <TextButton label={t('editor.tour.addPanorama')} onPress={addPanoramas} />
             )
           }

@@ -9,13 +9,13 @@ import { tourDefinition } from './tourDefinition';
 
 export function TourForm({ tour }: { tour: EditorTour | null }): ReactNode {
   const [selectedSceneId, setSelectedSceneId] = useState<string | null>(null);
-  const recordForm = useRecordForm(tourDefinition, tour, { onFieldErrors: selectRefusedScene });
+  const recordForm = useRecordForm(tourDefinition, tour, { onFieldErrors: selectInvalidScene });
   const {
     form: { control, getValues },
     record,
   } = recordForm;
 
-  function selectRefusedScene(paths: string[]): void {
+  function selectInvalidScene(paths: string[]): void {
     const scene = getValues('scenes').find((_scene, index) =>
       paths.some(path => path.startsWith(`scenes.${index}.`)),
     );

@@ -41,7 +41,7 @@ export function useReviewPhotos(
     form.setValue('photos', update(form.getValues('photos')), { shouldValidate: true });
   }
 
-  function getFreeSlotCount(): number {
+  function getRemainingPhotoCount(): number {
     return MAX_PHOTO_COUNT - form.getValues('photos').length;
   }
 
@@ -65,7 +65,7 @@ export function useReviewPhotos(
 
   async function addPhotos(source: ImageSource): Promise<void> {
     await attachImages(
-      await runWithPickerMarker(context, () => pickImages(source, getFreeSlotCount())),
+      await runWithPickerMarker(context, () => pickImages(source, getRemainingPhotoCount())),
     );
   }
 
@@ -83,11 +83,11 @@ export function useReviewPhotos(
     );
   }
 
-  const resumeWork = useEffectEvent(() => {
+  const resumePendingUploads = useEffectEvent(() => {
     void uploadAllPhotos();
-    if (context.hasPendingPicker) void recoverImages(getFreeSlotCount()).then(attachImages);
+    if (context.hasPendingPicker) void recoverImages(getRemainingPhotoCount()).then(attachImages);
   });
-  useEffect(() => resumeWork(), []);
+  useEffect(() => resumePendingUploads(), []);
 
   return {
     uploads,
