@@ -36,13 +36,21 @@ class CatalogCache:
 
     async def get_catalog(self) -> Catalog:
         call_number = next(self._sequence)
+        await self._acquire_lock()
         try:
-            async with asyncio.timeout(POOL_TIMEOUT_SECONDS), self._lock:
-                if self._catalog is None or self._refresh_number < call_number:
-                    read_number = next(self._sequence)
-                    self._catalog = await self._load_catalog()
-                    self._refresh_number = read_number
-                return self._catalog
+            if self._catalog is None or self._refresh_number < call_number:
+                refresh_number = next(self._sequence)
+                self._catalog = await self._load_catalog()
+                self._refresh_number = refresh_number
+            return self._catalog
+        finally:
+            self._lock.release()
+
+    async def _acquire_lock(self) -> None:
+        # The read has the driver's timeout: cancelling it would wait for PostgreSQL to agree.
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._lock.acquire()
         except TimeoutError:
             message = f"The catalog was not read within {POOL_TIMEOUT_SECONDS} seconds"
             raise ApplicationError(ErrorCode.SERVICE_UNAVAILABLE, message) from None
