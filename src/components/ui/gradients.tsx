@@ -33,7 +33,12 @@ export function EdgeFade({
   const edgeY = edge === 'top' ? 0 : 1;
   return (
     <LinearGradient
-      colors={[getTint(color, opacity), getTint(color, opacity * 0.6), getTint(color, 0)]}
+      colors={[
+        getTint(color, opacity),
+        getTint(color, opacity * 0.85),
+        getTint(color, opacity * 0.35),
+        getTint(color, 0),
+      ]}
       start={{ x: 0.5, y: edgeY }}
       end={{ x: 0.5, y: 1 - edgeY }}
       style={[styles.edge, { height, [edge]: 0 }]}
