@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -19,6 +20,7 @@ const MAX_ILLUSTRATION_HEIGHT = 330;
 export interface AuthLayoutProps {
   illustration: number;
   title: string;
+  isTitleCentered?: boolean;
   /** The height kept for the form and the keyboard. The illustration takes the remainder. */
   reservedHeight: number;
   /** An overlay button at the top of the illustration. */
@@ -32,6 +34,7 @@ export interface AuthLayoutProps {
 export function AuthLayout({
   illustration,
   title,
+  isTitleCentered,
   reservedHeight,
   barButton,
   bottomPadding,
@@ -61,9 +64,11 @@ export function AuthLayout({
           </View>
         </View>
         <View className="-mt-1.5 gap-3 px-screenMargin" style={{ paddingBottom }}>
-          <View className="flex-row items-center gap-3">
+          <View
+            className={clsx('flex-row items-center gap-3', isTitleCentered && 'justify-center')}
+          >
             <Mark size={MARK_SIZE} />
-            <Text role="heading" variant="heading1" className="flex-1">
+            <Text role="heading" variant="heading1" className="shrink">
               {title}
             </Text>
           </View>

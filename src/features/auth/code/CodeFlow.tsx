@@ -45,6 +45,7 @@ export function CodeFlow({ email, isPasswordReset, onComplete }: CodeFlowProps):
     <AuthLayout
       illustration={valleyImage}
       title={t(STEP_TITLE_KEYS[step.name])}
+      isTitleCentered={step.name === 'code'}
       reservedHeight={FORM_HEIGHT}
       barButton={<BackButton variant="overlay" />}
     >

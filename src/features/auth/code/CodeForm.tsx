@@ -46,14 +46,18 @@ export function CodeForm({ email, canUsePassword, onVerified }: CodeFormProps): 
   return (
     <>
       <View className="mb-1">
-        <Text color="onSurfaceVariant">{t('auth.code.sentTo')}</Text>
-        <Text variant="label">{email}</Text>
+        <Text color="onSurfaceVariant" className="text-center">
+          {t('auth.code.sentTo')}
+        </Text>
+        <Text variant="label" className="text-center">
+          {email}
+        </Text>
       </View>
       <CodeInput code={code} onChange={changeCode} hasError={error !== null} />
       {error ? (
         <FieldError message={getErrorMessage(error)} />
       ) : (
-        <Text variant="small" color="onSurfaceMuted" aria-live="polite">
+        <Text variant="small" color="onSurfaceMuted" aria-live="polite" className="text-center">
           {isPending ? t('auth.code.checking') : t('auth.code.lifetime')}
         </Text>
       )}

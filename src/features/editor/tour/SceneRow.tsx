@@ -37,20 +37,22 @@ export function SceneRow({
         kind="tour"
         className={clsx('h-11 w-15 rounded-tile', isSelected && 'border-2 border-accent')}
       />
-      <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="caption" color={isSelected ? 'accentLight' : idleColor}>
-          {joinDetails(
-            isSelected && t('editor.tour.editing'),
-            hotspotCount > 0
-              ? t('editor.tour.hotspotCount', { count: hotspotCount })
-              : t('editor.tour.noHotspots'),
-          )}
-        </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-28 gap-0.5">
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color={isSelected ? 'accentLight' : idleColor}>
+            {joinDetails(
+              isSelected && t('editor.tour.editing'),
+              hotspotCount > 0
+                ? t('editor.tour.hotspotCount', { count: hotspotCount })
+                : t('editor.tour.noHotspots'),
+            )}
+          </Text>
+        </View>
+        <LanguageStatus missingLanguages={listMissingLanguages([scene.title])} />
       </View>
-      <LanguageStatus missingLanguages={listMissingLanguages([scene.title])} />
     </Touchable>
   );
 }
