@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { pickDateTime } from '../../../../test/adapters/datePicker';
 import { createPage, getRequests, matchPath, mockApi } from '../../../../test/api';
 import { mockUpdate, saveRecord } from '../../../../test/editorArea';
@@ -40,6 +40,17 @@ it('saves a duplicate as a new draft', async () => {
   expect(getRequests('post', '/editor/events')).toMatchObject([
     { body: { title: { en: 'Komuz Evening' }, venueId: 'v1', status: 'draft' } },
   ]);
+});
+
+it('creates one record on a double tap', async () => {
+  mockApi.onPost(matchPath('/editor/events')).reply(201, { ...event, id: 'e2', status: 'draft' });
+  await renderForm(true);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByText('Saved');
+  expect(getRequests('post', '/editor/events')).toHaveLength(1);
 });
 
 it('cancels the event after a confirmation', async () => {

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getApiError } from '@/api/errors';
@@ -38,6 +38,8 @@ export function useRecordSave<
   onError,
 }: RecordSaveOptions<Saved, Values, Input>): RecordSave<Saved, Input> {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const mutationKey = ['saveRecord', useId()];
   const [record, setRecord] = useState(initialRecord);
   const reportSave = useSaveReporter(kind);
 
@@ -58,6 +60,7 @@ export function useRecordSave<
   }
 
   const { mutate, isPending, variables } = useMutation({
+    mutationKey,
     mutationFn: async (input: Input) => {
       const submittedValues = structuredClone(form.getValues());
       const savedRecord = await (record
@@ -74,5 +77,10 @@ export function useRecordSave<
     },
   });
 
-  return { record, saveInput: mutate, savingStatus: isPending ? variables.status : null };
+  function saveInput(input: Input): void {
+    // `isPending` lags by a render, in which a second tap would create a second record.
+    if (queryClient.isMutating({ mutationKey }) === 0) mutate(input);
+  }
+
+  return { record, saveInput, savingStatus: isPending ? variables.status : null };
 }
