@@ -5,7 +5,8 @@ import { createFavorite } from './support/factories/favorites';
 import { createReview } from './support/factories/reviews';
 import { expect, test } from './support/fixtures';
 import { readCode } from './support/inbox';
-import { getButton, getField, submitSignIn } from './support/signIn';
+import { getButton, getField } from './support/locators';
+import { submitSignIn } from './support/signIn';
 
 test('acceptance 11: a deleted account is signed out, loses its review and cannot sign in', async ({
   page,

@@ -1,11 +1,12 @@
 import type { Session } from '@/api/generated/types.gen';
 import { createApiClient } from './support/api';
 import { pickDateTime } from './support/datePicker';
-import { chooseFiles, pickVenue, publishRecord } from './support/editorArea';
+import { pickVenue, publishRecord } from './support/editorArea';
 import { createEvent, createTour, createVenue } from './support/factories/content';
 import { createImageFile } from './support/factories/images';
+import { chooseFiles } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
-import { getButton, getField } from './support/signIn';
+import { getButton, getField } from './support/locators';
 
 async function fetchNewestRecord(editor: Session, kind: string) {
   const client = createApiClient(editor);

@@ -2,7 +2,7 @@ import { App } from './support/App';
 import { chooseRowAction } from './support/editorArea';
 import { createEvent, createVenue } from './support/factories/content';
 import { expect, test } from './support/fixtures';
-import { getButton, getField } from './support/signIn';
+import { getButton, getField } from './support/locators';
 
 test.describe('unpublishing a venue with a published event', () => {
   test.beforeEach(async ({ page, app, editor }) => {

@@ -3,7 +3,8 @@ import { createVenue } from './support/factories/content';
 import { createFavorite, getFavoriteVenueIds } from './support/factories/favorites';
 import { expect, test } from './support/fixtures';
 import { readCode } from './support/inbox';
-import { getButton, getField, submitSignIn } from './support/signIn';
+import { getButton, getField } from './support/locators';
+import { submitSignIn } from './support/signIn';
 import { swipeLeft } from './support/swipe';
 
 const name = { ru: 'Башня Бурана', ky: 'Бурана мунарасы', en: 'Burana Tower' };

@@ -2,8 +2,9 @@ import { createApiClient } from './support/api';
 import { createVenue } from './support/factories/content';
 import { createImageFile } from './support/factories/images';
 import { createReview } from './support/factories/reviews';
+import { chooseFiles } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
-import { addPhotos, fillReview, submitReview } from './support/reviewEditor';
+import { fillReview, submitReview } from './support/reviewEditor';
 import { submitSignIn } from './support/signIn';
 
 const TEXT = 'The nomad hall is a marvel.';
@@ -23,7 +24,7 @@ test('publishes a draft with its photo after a failed upload and a restart', asy
   network,
 }) => {
   await network.failRequests('/media');
-  await addPhotos(page, createImageFile());
+  await chooseFiles(page, 'Gallery', createImageFile());
   await expect(page.getByRole('button', { name: 'Retry upload: Photo 1 of 1' })).toBeVisible();
   await network.restore();
 
@@ -40,7 +41,7 @@ test('publishes a draft with its photo after a failed upload and a restart', asy
 test('uploads a photo again when the server no longer has its key', async ({ page, network }) => {
   await network.stubResponses('/media', { key: '0'.repeat(32) }, { status: 201 });
   const upload = page.waitForResponse('**/media');
-  await addPhotos(page, createImageFile());
+  await chooseFiles(page, 'Gallery', createImageFile());
   await upload;
   await network.restore();
 

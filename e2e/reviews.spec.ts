@@ -2,8 +2,9 @@ import { createVisitor } from './support/factories/accounts';
 import { createVenue } from './support/factories/content';
 import { createImageFile } from './support/factories/images';
 import { createReview } from './support/factories/reviews';
+import { chooseFiles } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
-import { addPhotos, fillReview, submitReview } from './support/reviewEditor';
+import { fillReview, submitReview } from './support/reviewEditor';
 import { getVisibleText } from './support/visibleText';
 
 test('acceptance 7: a review of 5 characters is blocked with a minimum-length error', async ({
@@ -37,7 +38,7 @@ test('acceptance 8: a review with 2 photos is listed first and updates the ratin
   await page.getByRole('button', { name: 'Write review' }).tap();
 
   await fillReview(page, '5 stars', 'The nomad hall is a marvel.');
-  await addPhotos(page, [createImageFile(), createImageFile()]);
+  await chooseFiles(page, 'Gallery', [createImageFile(), createImageFile()]);
   await expect(page.getByRole('img', { name: 'Photo 2 of 2' })).toBeVisible();
   await submitReview(page);
 

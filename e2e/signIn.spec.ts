@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { EDITOR_LOGIN, logIn } from './support/factories/accounts';
 import { expect, test } from './support/fixtures';
 import { readCode } from './support/inbox';
-import { getButton, getField, submitSignIn } from './support/signIn';
+import { getButton, getField } from './support/locators';
+import { submitSignIn } from './support/signIn';
 
 async function submitCode(page: Page, email: string, buttonName = 'E-mail me a code') {
   await getField(page, 'E-mail').fill(email);

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { chooseFiles, createCsvFile } from './support/editorArea';
+import { createCsvFile } from './support/editorArea';
 import { createVenue } from './support/factories/content';
+import { chooseFiles } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/signIn';
+import { getButton } from './support/locators';
 
 const HEADER = 'name_ru;type;region;lat;lon';
 

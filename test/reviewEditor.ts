@@ -1,11 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { OwnReview } from '@/api/generated/types.gen';
 import { startSession } from '@/stores/session';
 import { createPage, matchPath, mockApi } from './api';
 import { stubPickedImages } from './expoImagePicker';
 import { createSession } from './factories/accounts';
 import { renderApp } from './render';
-import { fillField, pressButton } from './userActions';
+import { fillField, pressButton, pressControl } from './userActions';
 
 export const VENUE_ID = '7b0c1c1e-5d0e-4a56-9a51-0d6c2f3f7a10';
 export const REVIEWS_PATH = `/venues/${VENUE_ID}/reviews`;
@@ -31,7 +31,7 @@ export async function openEditor(previous?: Awaited<ReturnType<typeof renderApp>
 }
 
 export async function fillReview(text = TYPED_TEXT) {
-  await userEvent.press(screen.getByRole('radio', { name: '5 stars' }));
+  await pressControl('radio', '5 stars');
   await fillField('Your impressions', text);
 }
 

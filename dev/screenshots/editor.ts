@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { chooseFiles, createCsvFile } from '../../e2e/support/editorArea';
+import { createCsvFile } from '../../e2e/support/editorArea';
 import { createImageFile } from '../../e2e/support/factories/images';
-import { getButton, getField } from '../../e2e/support/signIn';
+import { chooseFiles } from '../../e2e/support/fileChooser';
+import { getButton, getField } from '../../e2e/support/locators';
 import { scenario } from './support/scenario';
 import { findSeededId } from './support/seed';
 

@@ -1,6 +1,6 @@
 import type { FavoritePage } from '@/api/generated/types.gen';
 import { createApiClient } from '../../e2e/support/api';
-import { getButton } from '../../e2e/support/signIn';
+import { getButton } from '../../e2e/support/locators';
 import { swipeLeft } from '../../e2e/support/swipe';
 import { scenario } from './support/scenario';
 

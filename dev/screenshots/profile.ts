@@ -1,5 +1,5 @@
 import { CONFIRMATION_WORDS } from '@/features/auth/account/confirmationWord';
-import { getButton, getField } from '../../e2e/support/signIn';
+import { getButton, getField } from '../../e2e/support/locators';
 import { scenario } from './support/scenario';
 
 scenario('profile-guest', async ({ page, app, t }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { OwnReviewPage, ReviewPage } from '@/api/generated/types.gen';
 import { createApiClient } from '../../e2e/support/api';
+import { chooseFiles } from '../../e2e/support/fileChooser';
 import { repositoryRoot } from '../services/paths';
 import { scenario } from './support/scenario';
 import { findSeededId } from './support/seed';
@@ -24,12 +25,10 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
 async function fillReview(page: Page, t: TFunction, photoCount: number): Promise<void> {
   await page.getByRole('radio').last().tap();
   await page.getByRole('textbox').fill(t('reviews.editor.placeholder'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('photo.gallery') }).tap();
   const files = COVER_NAMES.map(name =>
     path.join(repositoryRoot, `dev/seed/images/covers/${name}.jpg`),
   );
-  await (await fileChooser).setFiles(files.slice(0, photoCount));
+  await chooseFiles(page, t('photo.gallery'), files.slice(0, photoCount));
   const name = t('photo.position', { position: photoCount, total: photoCount });
   await page.getByRole('img', { name }).scrollIntoViewIfNeeded();
 }

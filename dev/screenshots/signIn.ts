@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { getButton, getField } from '../../e2e/support/locators';
 import type { Network } from '../../e2e/support/Network';
-import { getButton, getField } from '../../e2e/support/signIn';
 import { scenario } from './support/scenario';
 
 const EMAIL = 'aigerim@example.kg';

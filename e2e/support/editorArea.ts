@@ -1,15 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './signIn';
-
-export async function chooseFiles(
-  page: Page,
-  buttonName: string,
-  files: { name: string; mimeType: string; buffer: Buffer }[],
-): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).tap();
-  await (await fileChooser).setFiles(files);
-}
+import { getButton } from './locators';
 
 export function createCsvFile(lines: string[]) {
   return { name: 'venues.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };

@@ -1,17 +1,8 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export async function fillReview(page: Page, starLabel: string, text: string): Promise<void> {
   await page.getByRole('radio', { name: starLabel }).tap();
   await page.getByRole('textbox', { name: 'Your impressions' }).fill(text);
-}
-
-export async function addPhotos(
-  page: Page,
-  files: Parameters<FileChooser['setFiles']>[0],
-): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Gallery', exact: true }).tap();
-  await (await fileChooser).setFiles(files);
 }
 
 export async function submitReview(page: Page): Promise<void> {
