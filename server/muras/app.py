@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -16,6 +17,10 @@ from muras.realtime.lifespan import run_realtime
 from muras.routers import ROUTERS
 from muras.settings import Settings, load_settings
 from muras.venues.catalog_cache import CatalogCache
+
+# At the default of 700, the objects of concurrent requests reach the oldest generation, whose
+# collections then stop the process for 0.1 s every few seconds.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
@@ -70,4 +75,5 @@ def create_app(settings: Settings) -> FastAPI:
 def create_app_from_environment() -> FastAPI:
     """Build the app in each of Uvicorn's processes."""
     configure_logging()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return create_app(load_settings(Settings))

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Request, Response
 
-from muras.database import ReadConnection
+from muras.database import get_database
 from muras.parameters import PathId
 from muras.query_parsing import describe_query, parse_query
 from muras.venues.catalog import Catalog
@@ -38,5 +38,7 @@ async def search_venues(request: Request) -> VenuePage:
 
 
 @router.get("/{id}")
-async def get_venue(venue_id: PathId, connection: ReadConnection) -> Venue:
-    return await fetch_venue(connection, venue_id)
+async def get_venue(venue_id: PathId, request: Request) -> Venue:
+    # Resolving the `ReadConnection` dependency would add 6% to this busiest of reads.
+    async with get_database(request).read_engine.connect() as connection:
+        return await fetch_venue(connection, venue_id)
