@@ -1,0 +1,14 @@
+:root {
+  color-scheme: dark;
+}
+
+/* Unlike `hidden`, `clip` also stops focus and `scrollIntoView` from scrolling the whole app. */
+#root {
+  position: relative;
+  overflow: clip;
+}
+
+/* A phone's scroll indicators take no width from the content. */
+* {
+  scrollbar-width: none;
+}
