@@ -1,3 +1,5 @@
+import { capitalizeText } from '@/i18n/capitalizeText';
+
 const QUOTED_NAME = /«[^»]+»|“[^”]+”/;
 
 /** Dedications and statuses, in Russian, Kyrgyz and English. Most official names have them. */
@@ -14,5 +16,5 @@ export function shortenName(name: string): string {
   const quotedName = QUOTED_NAME.exec(name)?.[0];
   if (quotedName) return quotedName;
   const shortName = FORMAL_PARTS.reduce((text, part) => text.replace(part, ''), name);
-  return shortName === name ? name : shortName.charAt(0).toUpperCase() + shortName.slice(1);
+  return shortName === name ? name : capitalizeText(shortName);
 }

@@ -50,6 +50,12 @@ it.each([
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
 
+it('names the venue with its region', async () => {
+  await renderConcert();
+
+  expect(screen.getByText('Bishkek · History Museum')).toBeOnTheScreen();
+});
+
 it('hides the distance without location', async () => {
   await renderConcert();
 
@@ -151,7 +157,7 @@ describe('after midnight in the background', () => {
     await renderConcert();
     expect(screen.getByRole('heading', { name: /^Tomorrow/ })).toBeOnTheScreen();
 
-    resumeAppAt('2027-01-16T08:00:00+06:00');
+    await resumeAppAt('2027-01-16T08:00:00+06:00');
 
     expect(await screen.findByRole('heading', { name: /^Today/ })).toBeOnTheScreen();
   });
@@ -160,7 +166,7 @@ describe('after midnight in the background', () => {
     await renderConcert();
     mockEvents({ scheduled: [concert, createEventSummary('Jazz')] });
 
-    resumeAppAt('2027-01-12T08:00:00+06:00');
+    await resumeAppAt('2027-01-12T08:00:00+06:00');
 
     expect(await screen.findByText('Jazz')).toBeOnTheScreen();
   });
@@ -169,7 +175,7 @@ describe('after midnight in the background', () => {
     await renderConcert();
     await toggleChip('Weekend');
 
-    resumeAppAt('2027-01-17T00:05:00+06:00');
+    await resumeAppAt('2027-01-17T00:05:00+06:00');
 
     await waitFor(() =>
       expect(getLastEventQuery()).toMatchObject({ startDate: '2027-01-17', endDate: '2027-01-17' }),

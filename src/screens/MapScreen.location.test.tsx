@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { showRegionOnMap } from '@/stores/mapFilters';
+import { setAppState } from '../../test/appState';
 import { emitFix, grantLocation, mockDevice } from '../../test/expoLocation';
 import { getMap, renderMapScreen } from '../../test/mapScreen';
 import { pressButton } from '../../test/userActions';
@@ -10,16 +11,8 @@ const BERLIN = { lat: 52.52, lon: 13.405 };
 const BISHKEK_CAMERA = { text: /^42\.87\d+, 74\.60\d+/ };
 const OSH_CAMERA = { text: '40.5283, 72.7985, zoom 15' };
 
-async function setAppState(state: typeof AppState.currentState) {
-  AppState.currentState = state;
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () => listeners.forEach(([, listener]) => listener(state)));
-}
-
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.mocked(AppState.addEventListener).mockClear();
-  AppState.currentState = 'active';
 });
 afterEach(() => jest.useRealTimers());
 

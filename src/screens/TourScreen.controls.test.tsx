@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useReducedMotion } from 'react-native-reanimated';
 import { requestSignIn } from '@/stores/signInRequest';
 import type { MemoryDeviceMotion } from '../../test/adapters/deviceMotion';
 import { createMemoryAdapters } from '../../test/adapters/memoryAdapters';
+import { setAppState } from '../../test/appState';
 import { getCameraView, getCanvasProps, openTour } from '../../test/tourScreen';
 
 jest.mock('react-native-reanimated', () => ({
@@ -30,16 +30,8 @@ function turnUprightPhone(deviceMotion: MemoryDeviceMotion, ...alphas: number[])
   act(() => alphas.forEach(alpha => deviceMotion.emitRotation({ alpha, beta: 90, gamma: 0 })));
 }
 
-function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => [...calls].forEach(([, listener]) => listener(state)));
-}
-
 beforeEach(() => {
   jest.mocked(useReducedMotion).mockReturnValue(false);
-  jest.mocked(AppState.addEventListener).mockClear();
-  AppState.currentState = 'active';
 });
 
 describe('gestures', () => {
@@ -174,7 +166,7 @@ describe('gyroscope', () => {
 describe('pausing', () => {
   it('stops the renderer and the sensors in the background', async () => {
     const { adapters } = await openTour();
-    setAppState('background');
+    await setAppState('background');
     expect(getCanvasProps().isPaused).toBe(true);
     expect(adapters.deviceMotion.isRunning()).toBe(false);
   });
@@ -182,8 +174,8 @@ describe('pausing', () => {
   it('resumes in the foreground without a jump', async () => {
     const { adapters } = await openTour();
     turnUprightPhone(adapters.deviceMotion, 0);
-    setAppState('background');
-    setAppState('active');
+    await setAppState('background');
+    await setAppState('active');
     turnUprightPhone(adapters.deviceMotion, 120, 110);
     expect(getCameraView().yaw).toBeCloseTo(10);
   });

@@ -5,6 +5,7 @@ import { createTour } from '../../test/factories/tours';
 import { isCorruptImage } from '../../test/panoramaCanvas';
 import { renderApp } from '../../test/render';
 import { getCanvasProps, openTour, renderTour, waitForImage } from '../../test/tourScreen';
+import { pressButton } from '../../test/userActions';
 
 const UNAVAILABLE = 'Tour unavailable, try later';
 
@@ -13,10 +14,6 @@ function createFailingAdapters(failingUrl: RegExp) {
   adapters.fileStore.serveFile = url =>
     failingUrl.test(url) ? Promise.reject(new Error('HTTP 500')) : 1000;
   return adapters;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => {

@@ -8,7 +8,7 @@ export function createEventSummary(
   title: string,
   overrides: Partial<EventSummary> = {},
 ): EventSummary {
-  const { id: venueId, name, lat, lon } = createVenueSummary();
+  const { id: venueId, name, region, lat, lon } = createVenueSummary();
   const startsAt = overrides.startsAt ?? '2027-01-16T04:00:00Z';
   return {
     id: randomUUID(),
@@ -21,7 +21,7 @@ export function createEventSummary(
     priceKgs: null,
     posterKey: null,
     status: 'published',
-    venue: { id: venueId, name, lat, lon },
+    venue: { id: venueId, name, region, lat, lon },
     distanceKm: null,
     ...overrides,
   };

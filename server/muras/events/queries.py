@@ -28,7 +28,14 @@ EVENT_COLUMNS = (
 
 
 def build_venue_column(**more_fields: SQLColumnExpression[Any]) -> Label[Any]:
-    fields = {"id": Venue.id, "name": Venue.name, "lat": Venue.lat, "lon": Venue.lon, **more_fields}
+    fields = {
+        "id": Venue.id,
+        "name": Venue.name,
+        "region": Venue.region,
+        "lat": Venue.lat,
+        "lon": Venue.lon,
+        **more_fields,
+    }
     arguments = (item for name, column in fields.items() for item in (name, column))
     return func.json_build_object(*arguments).label("venue")
 

@@ -4,12 +4,13 @@ from uuid import UUID
 from muras.events.models import EventCategory, EventStatus
 from muras.paging import Page
 from muras.schemas import LocalizedText, Schema
-from muras.venues.models import VenueType
+from muras.venues.models import Region, VenueType
 
 
 class EventVenueSummary(Schema):
     id: UUID
     name: LocalizedText
+    region: Region
     lat: float
     lon: float
 

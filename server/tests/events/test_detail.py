@@ -12,6 +12,7 @@ def test_detail_includes_the_venue(client, db, venue):
     assert client.get(f"/events/{event.id}").json()["venue"] == {
         "id": str(venue.id),
         "name": {"ru": "Исторический музей", "ky": "Тарых музейи", "en": "History Museum"},
+        "region": "bishkek",
         "lat": 42.8777,
         "lon": 74.6038,
         "type": "museum",

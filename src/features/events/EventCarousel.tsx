@@ -4,7 +4,6 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { EventSummary } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import type { Day } from '@/i18n/bishkekTime';
-import { useLocalize } from '@/i18n/localize';
 import { sizes } from '@/theme/tokens';
 import { AdmissionLabel } from './AdmissionLabel';
 import { DistanceLabel } from './DistanceLabel';
@@ -12,21 +11,27 @@ import { useEventFormat } from './eventFormat';
 import { EventLink } from './EventLink';
 import { EventPoster } from './EventPoster';
 import { EventTitle } from './EventTitle';
+import { useVenueLabel } from './useVenueLabel';
 
 const CARD_WIDTH = 304;
 const CARD_GAP = 10;
 
-interface CardProps {
+interface EventCardProps {
   event: EventSummary;
   today: Day;
   width: number;
   isVenueHidden?: boolean;
 }
 
-const Card = memo(function Card({ event, today, width, isVenueHidden }: CardProps): ReactNode {
+const EventCard = memo(function EventCard({
+  event,
+  today,
+  width,
+  isVenueHidden,
+}: EventCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDates } = useEventFormat();
-  const venueName = useLocalize()(event.venue.name).text;
+  const venueLabel = useVenueLabel(event.venue);
   return (
     <EventLink
       eventId={event.id}
@@ -44,7 +49,7 @@ const Card = memo(function Card({ event, today, width, isVenueHidden }: CardProp
         <EventTitle event={event} variant="heading4" numberOfLines={2} />
         <View className="min-h-6 flex-row items-center gap-2">
           <Text variant="small" color="onSurfaceMuted" numberOfLines={2} className="flex-1">
-            {isVenueHidden ? t(`eventCategories.${event.category}`) : venueName}
+            {isVenueHidden ? t(`eventCategories.${event.category}`) : venueLabel}
           </Text>
           <AdmissionLabel event={event} />
         </View>
@@ -53,7 +58,7 @@ const Card = memo(function Card({ event, today, width, isVenueHidden }: CardProp
   );
 });
 
-interface EventCarouselProps extends Pick<CardProps, 'today' | 'isVenueHidden'> {
+interface EventCarouselProps extends Pick<EventCardProps, 'today' | 'isVenueHidden'> {
   events: EventSummary[];
   onEndReached?: () => void;
 }
@@ -72,7 +77,7 @@ export function EventCarousel({
       showsHorizontalScrollIndicator={false}
       data={events}
       keyExtractor={event => event.id}
-      renderItem={({ item }) => <Card event={item} width={width} {...cardProps} />}
+      renderItem={({ item }) => <EventCard event={item} width={width} {...cardProps} />}
       initialNumToRender={3}
       windowSize={5}
       onEndReached={onEndReached}

@@ -75,7 +75,3 @@ export function useEventFormat(): EventFormat {
   const { t } = useTranslation();
   return useMemo(() => createEventFormat(t), [t]);
 }
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

@@ -17,7 +17,7 @@ export function AddToCalendarButton({ event }: { event: KnownEvent }): ReactNode
   const [isOpening, setIsOpening] = useState(false);
 
   function createEntry(): CalendarEntry {
-    const placeParts = [event.venue.name, event.venue.address].map(
+    const locationParts = [event.venue.name, event.venue.address].map(
       part => part && localize(part).text,
     );
     const noteParts = [
@@ -29,7 +29,7 @@ export function AddToCalendarButton({ event }: { event: KnownEvent }): ReactNode
       title: localize(event.title).text,
       startDate: new Date(event.startsAt),
       endDate: new Date(event.endsAt),
-      location: placeParts.filter(Boolean).join(', '),
+      location: locationParts.filter(Boolean).join(', '),
       notes: noteParts.filter(Boolean).join('\n\n'),
     };
   }

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getBishkekDay, getBishkekTime, type Day } from '@/i18n/bishkekTime';
+import { capitalizeText } from '@/i18n/capitalizeText';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
-import { capitalizeText, useEventFormat } from '../eventFormat';
+import { useEventFormat } from '../eventFormat';
 import { getLastDay, isMultiDay, type EventSpan } from '../eventTime';
 import { TimeZoneNote } from '../TimeZoneNote';
 

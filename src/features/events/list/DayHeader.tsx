@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { Day } from '@/i18n/bishkekTime';
+import { capitalizeText } from '@/i18n/capitalizeText';
 import { useFormat } from '@/i18n/useFormat';
-import { capitalizeText, useEventFormat } from '../eventFormat';
+import { useEventFormat } from '../eventFormat';
 
 interface DayHeaderProps {
   day: Day;

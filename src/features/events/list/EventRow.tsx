@@ -4,7 +4,6 @@ import type { EventSummary } from '@/api/generated/types.gen';
 import { EventCategoryLabel } from '@/components/TypeLabel';
 import { Text } from '@/components/ui/Text';
 import { getBishkekTime, type Day } from '@/i18n/bishkekTime';
-import { useLocalize } from '@/i18n/localize';
 import { AdmissionLabel } from '../AdmissionLabel';
 import { DistanceLabel } from '../DistanceLabel';
 import { useEventFormat } from '../eventFormat';
@@ -12,6 +11,7 @@ import { EventLink } from '../EventLink';
 import { EventPoster } from '../EventPoster';
 import { isMultiDay } from '../eventTime';
 import { EventTitle } from '../EventTitle';
+import { useVenueLabel } from '../useVenueLabel';
 
 export interface EventRowProps {
   event: EventSummary;
@@ -20,7 +20,7 @@ export interface EventRowProps {
 
 export const EventRow = memo(function EventRow({ event, today }: EventRowProps): ReactNode {
   const { formatEnd } = useEventFormat();
-  const venueName = useLocalize()(event.venue.name).text;
+  const venueLabel = useVenueLabel(event.venue);
   return (
     <EventLink eventId={event.id} className="flex-row items-center gap-3.5 py-2">
       <EventPoster event={event} className="h-19 w-16 rounded-control" />
@@ -40,7 +40,7 @@ export const EventRow = memo(function EventRow({ event, today }: EventRowProps):
         )}
         <View className="min-h-6 flex-row items-center gap-3">
           <Text variant="small" color="onSurfaceMuted" numberOfLines={2} className="flex-1">
-            {venueName}
+            {venueLabel}
           </Text>
           <AdmissionLabel event={event} />
         </View>

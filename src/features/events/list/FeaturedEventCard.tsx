@@ -14,6 +14,7 @@ import { EventLink } from '../EventLink';
 import { EventPoster } from '../EventPoster';
 import { isMultiDay } from '../eventTime';
 import { EventTitle } from '../EventTitle';
+import { useVenueLabel } from '../useVenueLabel';
 import type { EventRowProps } from './EventRow';
 
 /** A longer title would need more than two lines of the larger heading. */
@@ -24,6 +25,7 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
   const { formatDistance } = useFormat();
   const { formatEnd } = useEventFormat();
   const localize = useLocalize();
+  const venueLabel = useVenueLabel(event.venue);
   const distanceKm = useDistanceKm(event.venue);
   const isTitleShort = localize(event.title).text.length <= MAX_LARGE_TITLE_LENGTH;
   return (
@@ -42,7 +44,7 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
         />
         <View className="grow">
           <Text variant="small" color="onSurfaceVariant" numberOfLines={3}>
-            {localize(event.venue.name).text}
+            {venueLabel}
           </Text>
           {distanceKm !== null && (
             <Text variant="small" color="onSurfaceVariant">
