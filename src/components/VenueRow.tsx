@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { useFormat } from '@/i18n/useFormat';
 import { ContentText } from './ContentText';
+import { shortenLongName } from './longName';
 import { MediaImage } from './MediaImage';
 import { RatingLine } from './RatingLine';
 import { VenueTypeLabel } from './TypeLabel';
@@ -33,13 +34,16 @@ export const VenueRow = memo(function VenueRow({
       <View className="flex-1 gap-1">
         <View className="flex-row items-center justify-between gap-2">
           <VenueTypeLabel type={venue.type} />
-          {distanceKm !== null && (
-            <Text variant="small" color="onSurfaceVariant">
-              {formatDistance(distanceKm)}
-            </Text>
-          )}
+          <Text variant="small" color="onSurfaceVariant">
+            {distanceKm === null ? t(`shortRegions.${venue.region}`) : formatDistance(distanceKm)}
+          </Text>
         </View>
-        <ContentText value={venue.name} variant="heading3" numberOfLines={2} />
+        <ContentText
+          value={venue.name}
+          formatText={shortenLongName}
+          variant="heading3"
+          numberOfLines={3}
+        />
         <RatingLine venue={venue} details={[venue.hasTour && t('common.tour')]} />
       </View>
     </Touchable>

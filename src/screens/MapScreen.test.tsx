@@ -11,8 +11,8 @@ import {
   opera,
   renderMapScreen,
 } from '../../test/mapScreen';
-import { renderWithProviders } from '../../test/render';
-import { pressButton } from '../../test/userActions';
+import { renderApp, renderWithProviders } from '../../test/render';
+import { pressButton, pressControl } from '../../test/userActions';
 import { MapScreen } from './MapScreen';
 
 describe('filters', () => {
@@ -51,12 +51,12 @@ describe('filters', () => {
     expect(getMap()).toHaveAccessibilityValue({ text: '42.8777, 74.6083, zoom 15' });
   });
 
-  it('offers to clear filters that match nothing', async () => {
+  it('offers to reset filters that match nothing', async () => {
     await renderMapScreen();
     await userEvent.press(screen.getByRole('radio', { name: 'Galleries' }));
     await pressButton(/Places/);
 
-    await pressButton('Clear filters');
+    await pressButton('Reset filters');
 
     expect(getMarkerLabels()).toHaveLength(3);
   });
@@ -106,12 +106,12 @@ describe('list', () => {
     expect(third).toHaveTextContent(/History Museum/);
   });
 
-  it('hides distances without location', async () => {
+  it('shows the region instead of the distance without location', async () => {
     await renderMapScreen([opera]);
 
     await pressButton(/Places/);
 
-    expect(getRows()[0]).toHaveTextContent('TheaterOperaNo reviews yet');
+    expect(getRows()[0]).toHaveTextContent('TheaterBishkekOperaNo reviews yet');
   });
 
   it('lists all three venues at one coordinate on a tap', async () => {
@@ -124,6 +124,18 @@ describe('list', () => {
 
     expect(screen.getByText('At this spot')).toBeOnTheScreen();
     expect(getRows()).toHaveLength(3);
+  });
+
+  it('closes when another screen shows a region on the map', async () => {
+    mockApi.onGet(matchPath('/venues')).reply(200, createPage([opera]));
+    await renderApp('Tabs');
+    await pressButton(/Places/);
+    await pressControl('tab', 'Heritage');
+
+    act(() => showRegionOnMap('bishkek'));
+    await pressControl('tab', 'Map');
+
+    expect(screen.getByRole('button', { name: 'Places: 1' })).toBeCollapsed();
   });
 
   it('opens by itself to say that nothing is published', async () => {

@@ -35,12 +35,12 @@ export function setRegionFilter(region: Region | null): void {
   }));
 }
 
-export function clearMapFilters(): void {
+export function resetMapFilters(): void {
   useMapFiltersStore.setState(NO_FILTERS);
 }
 
 /** Prepares the map to show every venue of `region`. The caller then opens the Map tab. */
 export function showRegionOnMap(region: Region): void {
-  clearMapFilters();
+  resetMapFilters();
   setRegionFilter(region);
 }

@@ -9,7 +9,11 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useFormat } from '@/i18n/useFormat';
 import type { DownloadProgress } from '@/offline/downloads/transfer';
 
-type DownloadProgressRowProps = { title: string; progress: DownloadProgress; onCancel: () => void };
+interface DownloadProgressRowProps {
+  title: string;
+  progress: DownloadProgress;
+  onCancel: () => void;
+}
 
 export function DownloadProgressRow({
   title,

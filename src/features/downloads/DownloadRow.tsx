@@ -15,11 +15,11 @@ import { useDownloadMenu } from './useDownloadMenu';
 import { useDownloadProgress } from './useDownloads';
 import { useSaveDownload } from './useSaveDownload';
 
-type DownloadRowProps = {
+interface DownloadRowProps {
   download: DownloadStatus;
   /** Titles the row in a list of downloads. Without it, the download's state is the title. */
   name?: string;
-};
+}
 
 export function DownloadRow({ download, name }: DownloadRowProps): ReactNode {
   const { t } = useTranslation();

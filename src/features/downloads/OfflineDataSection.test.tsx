@@ -39,7 +39,7 @@ it('removes a download after confirmation', async () => {
   const { adapters } = await renderWithStoredData();
 
   await pressButton(/Naryn Region/);
-  await pressButton('Remove from this phone');
+  await pressButton('Delete from this phone');
   await pressButton('Delete');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: /Naryn Region/ })).toBeNull());

@@ -8,10 +8,10 @@ import type { DownloadEstimate, DownloadPlan } from '@/offline/downloads/plan';
 import type { StorageKind } from '@/offline/storage/names';
 import { useDownloadName } from './useDownloadName';
 
-type DownloadDialogs = {
+interface DownloadDialogs {
   confirmDownload: (plan: DownloadPlan, estimate: DownloadEstimate) => Promise<boolean>;
   explainRefusal: (estimate: DownloadEstimate) => Promise<void>;
-};
+}
 
 export function useDownloadDialogs(): DownloadDialogs {
   const { t } = useTranslation();

@@ -12,11 +12,11 @@ import { showStorageErrorToast } from './storageErrorToast';
 import { useDownloadDialogs } from './useDownloadDialogs';
 import { useDownloadName } from './useDownloadName';
 
-type SaveDownload = {
+interface SaveDownload {
   /** Shows the size, and on confirmation saves, updates or continues the download. */
   saveDownload: (target: DownloadTarget) => void;
   isCalculating: boolean;
-};
+}
 
 export function useSaveDownload(): SaveDownload {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { ContentText } from '@/components/ContentText';
 import { RouteButton } from '@/components/links/RouteButton';
+import { shortenLongName } from '@/components/longName';
 import { MediaImage } from '@/components/MediaImage';
 import { RatingLine } from '@/components/RatingLine';
 import { VenueTypeLabel } from '@/components/TypeLabel';
@@ -57,7 +58,13 @@ export function PreviewCard({
             <View className="pr-7">
               <VenueTypeLabel type={venue.type} />
             </View>
-            <ContentText value={venue.name} variant="heading3" numberOfLines={3} className="pr-2" />
+            <ContentText
+              value={venue.name}
+              formatText={shortenLongName}
+              variant="heading3"
+              numberOfLines={3}
+              className="pr-2"
+            />
             <RatingLine
               venue={venue}
               details={[distanceKm !== null && formatDistance(distanceKm)]}

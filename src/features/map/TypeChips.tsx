@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VenueTypeSchema } from '@/api/generated/schemas.gen';
+import { VenueType } from '@/api/generated/types.gen';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { setTypeFilter, useMapFiltersStore } from '@/stores/mapFilters';
 import { venueTypeStyles } from '@/theme/categories';
@@ -15,7 +15,7 @@ export function TypeChips(): ReactNode {
         isSelected={selectedType === null}
         onPress={() => setTypeFilter(null)}
       />
-      {VenueTypeSchema.enum.map(type => (
+      {Object.values(VenueType).map(type => (
         <Chip
           key={type}
           label={t(`venueTypeFilters.${type}`)}

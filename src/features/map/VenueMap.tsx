@@ -9,7 +9,7 @@ import { useLocalize } from '@/i18n/localize';
 import { useImageUri } from '@/offline/useImageUri';
 import { useCoordinates } from '@/stores/location';
 import { ClusterMarker } from './markers/ClusterMarker';
-import { hasRoomForLabel } from './markers/labelPlacement';
+import { doesLabelFit } from './markers/labelPlacement';
 import { getRingSegments } from './markers/ringSegments';
 import { SELECTED_MARKER_ANCHOR, SelectedMarker } from './markers/SelectedMarker';
 import { getVenueMarkerAnchor, VenueMarker } from './markers/VenueMarker';
@@ -45,7 +45,7 @@ export function VenueMap(props: VenueMapProps): ReactNode {
   }
 
   function createVenueMarker(venue: VenueSummary): MapMarker {
-    const hasLabel = hasRoomForLabel(venue, { points: venues, zoom, getLabel });
+    const hasLabel = doesLabelFit(venue, { points: venues, zoom, getLabel });
     const label = hasLabel ? getLabel(venue) : null;
     return {
       view: <VenueMarker type={venue.type} label={label} />,

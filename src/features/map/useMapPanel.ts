@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { useAndroidBackHandler } from '@/components/ui/useAndroidBackHandler';
+import { useMapFiltersStore } from '@/stores/mapFilters';
 import type { VenueResults } from './useVenueResults';
 
 type PanelState =
@@ -52,6 +53,11 @@ export function useMapPanel(
   function close(): void {
     openWithoutKeyboard(CLOSED);
   }
+
+  // Another screen changes the filters to show venues on the map, which an open list would cover.
+  useEffect(() => {
+    if (!isFocused) return useMapFiltersStore.subscribe(() => setState(CLOSED));
+  }, [isFocused]);
 
   useAndroidBackHandler(isFocused && (isListOpen || selectedVenue !== undefined), close);
 

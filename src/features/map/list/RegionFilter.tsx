@@ -1,8 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RegionSchema } from '@/api/generated/schemas.gen';
-import type { Region } from '@/api/generated/types.gen';
+import { Region } from '@/api/generated/types.gen';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { RadioRow } from '@/components/ui/RadioRow';
@@ -11,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { setRegionFilter, useMapFiltersStore } from '@/stores/mapFilters';
 
-const OPTIONS = [null, ...RegionSchema.enum];
+const OPTIONS = [null, ...Object.values(Region)];
 
 export function RegionFilter(): ReactNode {
   const { t } = useTranslation();

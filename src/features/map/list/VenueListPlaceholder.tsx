@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadError } from '@/components/LoadError';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { clearMapFilters } from '@/stores/mapFilters';
+import { resetMapFilters } from '@/stores/mapFilters';
 import type { VenueResults } from '../useVenueResults';
 
 /** Says why the list has no rows. */
@@ -29,7 +29,7 @@ export function VenueListPlaceholder({ results }: { results: VenueResults }): Re
       title={t('map.list.noMatchTitle')}
       message={t('map.list.noMatchMessage')}
     >
-      <Button variant="secondary" label={t('map.list.clearFilters')} onPress={clearMapFilters} />
+      <Button variant="secondary" label={t('map.list.resetFilters')} onPress={resetMapFilters} />
     </EmptyState>
   );
 }

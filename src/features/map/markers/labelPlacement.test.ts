@@ -1,4 +1,4 @@
-import { hasRoomForLabel } from './labelPlacement';
+import { doesLabelFit } from './labelPlacement';
 
 // At zoom 15 on the equator, 0.001° is 23 dp.
 const point = { id: 'point', lat: 0, lon: 0 };
@@ -14,11 +14,11 @@ it.each([
 ])('decides for a neighbor %s', (_, position, label, expected) => {
   const points = [point, { id: 'neighbor', ...position }];
 
-  expect(hasRoomForLabel(point, { points, zoom: 15, getLabel: () => label })).toBe(expected);
+  expect(doesLabelFit(point, { points, zoom: 15, getLabel: () => label })).toBe(expected);
 });
 
 it('shows no label below zoom 15', () => {
-  expect(hasRoomForLabel(point, { points: [point], zoom: 14.9, getLabel: () => 'Circus' })).toBe(
+  expect(doesLabelFit(point, { points: [point], zoom: 14.9, getLabel: () => 'Circus' })).toBe(
     false,
   );
 });

@@ -1,4 +1,5 @@
 import type { MapPoint } from '@/adapters/map';
+import { toRadians } from '@/geo/angles';
 import type { Size } from '@/geo/camera';
 import { getWorldSize } from '@/geo/mercator';
 
@@ -24,14 +25,14 @@ function estimateLabelSize(label: string): Size {
 }
 
 /** Whether a label under `point` would cover no other marker. Of two labels, the lower wins. */
-export function hasRoomForLabel<Point extends MapPoint>(
+export function doesLabelFit<Point extends MapPoint>(
   point: Point,
   { points, zoom, getLabel }: MarkerScene<Point>,
 ): boolean {
   if (zoom < MIN_LABEL_ZOOM) return false;
   const { width, height } = estimateLabelSize(getLabel(point));
   const dpPerLonDegree = getWorldSize(zoom) / 360;
-  const dpPerLatDegree = dpPerLonDegree / Math.cos((point.lat * Math.PI) / 180);
+  const dpPerLatDegree = dpPerLonDegree / Math.cos(toRadians(point.lat));
 
   return !points.some(neighbor => {
     const offsetY = (point.lat - neighbor.lat) * dpPerLatDegree;
