@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { createText, createVenue } from './support/factories/content';
 import { expect, test } from './support/fixtures';
+import { getMap, getMarkers, getVenueRows } from './support/mapScreen';
 
 const OPERA = { name: createText('Opera'), type: 'theater', lat: 42.8781, lon: 74.6075 } as const;
 const PUPPETS = { name: createText('Puppets'), type: 'theater', lat: 42.875, lon: 74.604 } as const;
@@ -12,11 +12,6 @@ const TASH_RABAT = {
   lat: 40.8231,
   lon: 75.2887,
 } as const;
-
-const getMap = (page: Page) => page.getByRole('group', { name: 'Map of places' });
-const getMarkers = (page: Page) => getMap(page).getByRole('button');
-const getRows = (page: Page) =>
-  page.getByRole('region', { name: 'List of places' }).getByRole('button');
 
 test('acceptance 1: a guest without location sees Bishkek and its published venues', async ({
   page,
@@ -90,7 +85,7 @@ test('dragging the sheet up opens the list', async ({ page, app, editor }) => {
   await page.mouse.up();
 
   await expect(page.getByRole('button', { name: 'Places: 1', expanded: true })).toBeVisible();
-  await expect(getRows(page)).toHaveText([/History Museum/]);
+  await expect(getVenueRows(page)).toHaveText([/History Museum/]);
 });
 
 test('a drag that starts on a marker pans the map and selects nothing', async ({
@@ -116,7 +111,7 @@ test('search finds a venue despite a typo', async ({ page, app, editor }) => {
 
   await page.getByRole('searchbox').fill('tash rabad');
 
-  await expect(getRows(page)).toHaveText([/Tash Rabat/]);
+  await expect(getVenueRows(page)).toHaveText([/Tash Rabat/]);
 });
 
 test('choosing a region frames its venues', async ({ page, app, editor }) => {
@@ -144,8 +139,8 @@ test('after an offline restart, search finds a venue with its distance and coord
   await app.open();
 
   await page.getByRole('searchbox').fill('tash');
-  await expect(getRows(page)).toHaveText([/235\skm.*Tash Rabat/]);
-  await getRows(page).tap();
+  await expect(getVenueRows(page)).toHaveText([/235\skm.*Tash Rabat/]);
+  await getVenueRows(page).tap();
 
   await expect(page.getByText('40.82310, 75.28870')).toBeVisible();
   await expect(page.getByText(/235\skm south of you/)).toBeVisible();

@@ -4,6 +4,7 @@ import { createArticle, createText, createTour, createVenue } from './support/fa
 import { uploadImage } from './support/factories/images';
 import { createReview } from './support/factories/reviews';
 import { expect, test } from './support/fixtures';
+import { getMarkers, getVenueRows } from './support/mapScreen';
 import { waitForScene } from './support/tours/scenes';
 
 const TASH_RABAT = {
@@ -16,8 +17,6 @@ const TASH_RABAT = {
 } as const;
 
 const getBanner = (page: Page) => page.getByText('Offline – showing saved data');
-const getMarkers = (page: Page) =>
-  page.getByRole('group', { name: 'Map of places' }).getByRole('button');
 const getStoredImage = (page: Page) =>
   page.locator('img[src^="blob:"]').filter({ visible: true }).first();
 
@@ -80,10 +79,7 @@ test('a downloaded region works offline: a venue that was never viewed, and its 
 
   await expect(getBanner(page)).toBeVisible();
   await page.getByRole('searchbox').fill('tash');
-  await page
-    .getByRole('region', { name: 'List of places' })
-    .getByRole('button', { name: /Tash Rabat/ })
-    .tap();
+  await getVenueRows(page).filter({ hasText: 'Tash Rabat' }).tap();
   await expect(page.getByText('A stone caravanserai at 3,200 m.')).toBeVisible();
   await page.getByRole('button', { name: 'Open 360° tour' }).tap();
   await waitForScene(page, 'Entrance');

@@ -1,6 +1,6 @@
 /** Encrypted key-value storage: the Keychain on iOS and the Keystore on Android. */
-export type SecureStorage = {
+export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
-};
+}

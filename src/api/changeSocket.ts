@@ -4,11 +4,11 @@ import type { EntityChange } from './invalidation';
 const INITIAL_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-type ChangeSocketListeners = {
+interface ChangeSocketListeners {
   onOpen: () => void;
   onChange: (change: EntityChange) => void;
   onClose: () => void;
-};
+}
 
 /** `random`, from 0 to 1, spreads the reconnections of all clients after a server restart. */
 export function getReconnectDelayMs(failureCount: number, random: number): number {

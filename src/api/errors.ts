@@ -4,12 +4,12 @@ import type { ErrorCode, ErrorDetails, ErrorResponse } from './generated/types.g
 
 export type ApiErrorCode = ErrorCode | 'unreachable' | 'timeout' | 'unknown';
 
-export type ApiError = {
+export interface ApiError {
   code: ApiErrorCode;
   /** The HTTP status, or null when no response arrived. */
   status: number | null;
   details: ErrorDetails | null;
-};
+}
 
 const TIMEOUT_CODES: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
 

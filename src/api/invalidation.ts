@@ -7,7 +7,10 @@ export const ENTITY_TYPES = ['venue', 'event', 'tour', 'article'] as const;
 export type EntityType = (typeof ENTITY_TYPES)[number];
 
 /** A null `entityId` stands for any number of records of the type. */
-export type EntityChange = { entityType: EntityType; entityId: string | null };
+export interface EntityChange {
+  entityType: EntityType;
+  entityId: string | null;
+}
 
 /**
  * The operations whose responses contain an entity type. Reads of a single editor record are

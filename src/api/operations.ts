@@ -4,12 +4,12 @@ import type * as sdk from './generated/sdk.gen';
 export type OperationId = keyof typeof sdk;
 
 /** The single element of a generated query key. */
-export type OperationKey = {
+export interface OperationKey {
   _id: OperationId;
   _infinite?: boolean;
   path?: { id?: string };
   query?: Record<string, unknown>;
-};
+}
 
 function isOperationKey(value: unknown): value is OperationKey {
   return typeof value === 'object' && value !== null && '_id' in value;

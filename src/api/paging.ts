@@ -1,6 +1,9 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-export type Page<Item> = { items: Item[]; nextCursor: string | null };
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
 
 /** Spread into `useInfiniteQuery` after the generated infinite options. */
 export const cursorPaging = {

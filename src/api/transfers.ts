@@ -5,7 +5,7 @@ import { axiosInstance } from './client';
 import { API_URL } from './config';
 import { runWithStallTimeout } from './stallTimeout';
 
-type TransferRequest = {
+interface TransferRequest {
   /** The API path, such as `/media`. */
   path: string;
   query?: Record<string, string | boolean>;
@@ -14,7 +14,7 @@ type TransferRequest = {
   onProgress?: (fraction: number) => void;
   /** Raise it for a request that the server works on for long before it responds. */
   stallTimeoutMs?: number;
-};
+}
 
 /** The timeout is in the adapter so that it does not run while a 401 waits for sign-in. */
 function createTransferConfig(request: TransferRequest): AxiosRequestConfig {

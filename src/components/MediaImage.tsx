@@ -15,7 +15,7 @@ import { motion } from '@/theme/tokens';
 import { ImagePlaceholder } from './ImagePlaceholder';
 import { useImageFailure } from './useImageFailure';
 
-type MediaImageProps = {
+interface MediaImageProps {
   mediaKey: string | null | undefined;
   size: MediaSize;
   /** Sizes and rounds the image's box. */
@@ -28,7 +28,7 @@ type MediaImageProps = {
   kind?: StorageKind;
   /** Loads with the session's token and stores nothing, as a hidden review's photos require. */
   isPrivate?: boolean;
-};
+}
 
 /** Draws a server image from the file cache, and a grey placeholder when there is none. */
 export function MediaImage({

@@ -2,10 +2,10 @@ import type { ImageProps } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { API_URL, REQUEST_TIMEOUT_MS } from '@/api/config';
 
-type ImageFailure = {
+interface ImageFailure {
   hasFailed: boolean;
   imageListeners: Pick<ImageProps, 'onLoad' | 'onProgress' | 'onError'>;
-};
+}
 
 /**
  * Tracks whether the image at `uri` failed or stalled. The state is keyed by `uri` and

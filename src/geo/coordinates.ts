@@ -1,3 +1,5 @@
+import { toDegrees, toRadians } from './angles';
+
 /** A position in WGS 84 degrees, with the API's field names. */
 export interface Coordinates {
   lat: number;
@@ -5,13 +7,12 @@ export interface Coordinates {
 }
 
 const EARTH_RADIUS_KM = 6371.0088;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle distance between `origin` and `destination`. */
 export function getDistanceKm(origin: Coordinates, destination: Coordinates): number {
-  const originLat = origin.lat * RADIANS_PER_DEGREE;
-  const destinationLat = destination.lat * RADIANS_PER_DEGREE;
-  const lonDelta = (destination.lon - origin.lon) * RADIANS_PER_DEGREE;
+  const originLat = toRadians(origin.lat);
+  const destinationLat = toRadians(destination.lat);
+  const lonDelta = toRadians(destination.lon - origin.lon);
   const haversine =
     Math.sin((destinationLat - originLat) / 2) ** 2 +
     Math.cos(originLat) * Math.cos(destinationLat) * Math.sin(lonDelta / 2) ** 2;
@@ -20,14 +21,14 @@ export function getDistanceKm(origin: Coordinates, destination: Coordinates): nu
 
 /** Returns the initial bearing from `origin` to `destination`, clockwise from north in [0, 360). */
 export function getBearingDegrees(origin: Coordinates, destination: Coordinates): number {
-  const originLat = origin.lat * RADIANS_PER_DEGREE;
-  const destinationLat = destination.lat * RADIANS_PER_DEGREE;
-  const lonDelta = (destination.lon - origin.lon) * RADIANS_PER_DEGREE;
+  const originLat = toRadians(origin.lat);
+  const destinationLat = toRadians(destination.lat);
+  const lonDelta = toRadians(destination.lon - origin.lon);
   const east = Math.sin(lonDelta) * Math.cos(destinationLat);
   const north =
     Math.cos(originLat) * Math.sin(destinationLat) -
     Math.sin(originLat) * Math.cos(destinationLat) * Math.cos(lonDelta);
-  return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
+  return (toDegrees(Math.atan2(east, north)) + 360) % 360;
 }
 
 /** Formats with decimal points in every language, because map apps parse only that form. */

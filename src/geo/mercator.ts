@@ -1,3 +1,4 @@
+import { toDegrees, toRadians } from './angles';
 import type { Coordinates } from './coordinates';
 
 /** A position in dp, from the north-west corner of the Web Mercator world at some zoom level. */
@@ -16,14 +17,14 @@ export function projectToPixel({ lat, lon }: Coordinates, zoom: number): Pixel {
   const worldSize = getWorldSize(zoom);
   return {
     x: (0.5 + lon / 360) * worldSize,
-    y: (0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)) * worldSize,
+    y: (0.5 - Math.asinh(Math.tan(toRadians(lat))) / (2 * Math.PI)) * worldSize,
   };
 }
 
 export function unprojectPixel({ x, y }: Pixel, zoom: number): Coordinates {
   const worldSize = getWorldSize(zoom);
   return {
-    lat: (Math.atan(Math.sinh((0.5 - y / worldSize) * 2 * Math.PI)) * 180) / Math.PI,
+    lat: toDegrees(Math.atan(Math.sinh((0.5 - y / worldSize) * 2 * Math.PI))),
     lon: (x / worldSize - 0.5) * 360,
   };
 }

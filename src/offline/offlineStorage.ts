@@ -10,19 +10,19 @@ import { MediaCache } from './storage/mediaCache';
 import type { StorageKind } from './storage/names';
 import { STORAGE_KINDS } from './storage/names';
 
-export type OfflineStorage = {
+export interface OfflineStorage {
   items: ItemCache;
   files: FileCache;
   media: MediaCache;
   downloadList: DownloadList;
   downloads: DownloadManager;
-};
+}
 
-export type StorageUsage = {
+export interface StorageUsage {
   itemCount: number;
   byteCount: number;
   kinds: { kind: StorageKind; byteCount: number }[];
-};
+}
 
 export function createOfflineStorage(
   fileStore: FileStore,
@@ -49,8 +49,9 @@ export async function measureStorageUsage({ items, files }: OfflineStorage): Pro
 
 /** Deletes the cache and the downloads. The settings, the session and drafts are elsewhere. */
 export async function clearOfflineStorage(storage: OfflineStorage): Promise<void> {
-  for (const { target } of await storage.downloadList.list())
+  for (const { target } of await storage.downloadList.list()) {
     await storage.downloads.remove(target);
+  }
   await storage.files.removeMatching(() => true);
   await storage.items.clear();
 }

@@ -25,12 +25,12 @@ const PUBLIC_OPERATIONS: OperationId[] = [
   'getArticle',
 ];
 
-type SessionDependencies = {
+interface SessionDependencies {
   secureStorage: SecureStorage;
   fileStore: FileStore;
   storage: OfflineStorage;
   queryClient: QueryClient;
-};
+}
 
 export async function restoreSession(secureStorage: SecureStorage): Promise<void> {
   const text = await secureStorage.getItem(SESSION_KEY);

@@ -12,8 +12,9 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useSettingsStore } from '@/stores/settings';
 
 export function dismissTourHint(): void {
-  if (!useSettingsStore.getState().hasSeenTourHint)
+  if (!useSettingsStore.getState().hasSeenTourHint) {
     useSettingsStore.setState({ hasSeenTourHint: true });
+  }
 }
 
 interface NoticeProps {

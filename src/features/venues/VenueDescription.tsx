@@ -14,8 +14,9 @@ export function VenueDescription({ description }: { description: LocalizedText }
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = isExpanded ? null : getExcerpt(text);
 
-  if (!excerpt)
+  if (!excerpt) {
     return <ContentText value={description} variant="article" color="onSurfaceVariant" />;
+  }
   return (
     <View className="gap-1">
       <Touchable aria-expanded={false} onPress={() => setIsExpanded(true)}>

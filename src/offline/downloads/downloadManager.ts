@@ -13,18 +13,18 @@ export type DownloadStatus = Download & { byteCount: number; isComplete: boolean
 
 export type DownloadOutcome = 'completed' | 'canceled' | 'refused' | 'interrupted';
 
-type DownloadJob = {
+interface DownloadJob {
   plan: DownloadPlan;
   /** The manifest that a cancellation restores, when the job is an update. */
   previous: Download | undefined;
   controller: AbortController;
-};
+}
 
-type DownloadsState = {
+interface DownloadsState {
   statuses: DownloadStatus[];
   /** Has an entry for each running download, by download id. */
   progress: Record<string, DownloadProgress | undefined>;
-};
+}
 
 /** Runs downloads independently of any screen, and publishes their state in `store`. */
 export class DownloadManager {
@@ -64,8 +64,9 @@ export class DownloadManager {
 
   resumeInterrupted(): void {
     for (const job of [...this.jobs.values()]) {
-      if (job.controller.signal.aborted)
+      if (job.controller.signal.aborted) {
         void this.run({ ...job, controller: new AbortController() });
+      }
     }
   }
 

@@ -6,22 +6,25 @@ import { serializeRecord } from '../storage/record';
 
 export type DownloadTarget = { venueId: string } | { region: Region };
 
-export type DownloadFile = { name: string; byteCount: number };
+export interface DownloadFile {
+  name: string;
+  byteCount: number;
+}
 
 /** What the user asked to keep. The files that it names are never evicted. */
-export type Download = {
+export interface Download {
   target: DownloadTarget;
   /** Null for a region, whose name is interface text. */
   venueName: LocalizedText | null;
   files: DownloadFile[];
   savedAt: number;
-};
+}
 
-export type DownloadPlan = {
+export interface DownloadPlan {
   download: Download;
   media: (DownloadFile & MediaFile)[];
   items: (DownloadFile & { kind: StorageKind; data: unknown })[];
-};
+}
 
 export function getDownloadId(target: DownloadTarget): string {
   return 'region' in target ? `region-${target.region}` : `venue-${target.venueId}`;
@@ -58,13 +61,13 @@ export function mergeFiles(files: DownloadFile[]): DownloadFile[] {
   return [...new Map(files.map(({ name, byteCount }) => [name, { name, byteCount }])).values()];
 }
 
-export type DownloadEstimate = {
+export interface DownloadEstimate {
   /** What the download adds to the other downloads. A file that they share counts once. */
   requiredByteCount: number;
   availableByteCount: number;
   /** What is not on the device yet. */
   transferByteCount: number;
-};
+}
 
 export function estimateDownload(
   plan: DownloadPlan,

@@ -8,7 +8,10 @@ import type { DownloadPlan } from './plan';
 /** Leaves the media cache's other transfers to the images on screen. */
 const CONCURRENT_TRANSFERS = 2;
 
-export type DownloadProgress = { storedByteCount: number; totalByteCount: number };
+export interface DownloadProgress {
+  storedByteCount: number;
+  totalByteCount: number;
+}
 
 /** Stores the files of `plan` that are missing. Text follows images, so no item is half stored. */
 export async function transferDownload(

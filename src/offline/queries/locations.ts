@@ -10,7 +10,11 @@ import {
   getVenueReviewsName,
 } from '../storage/names';
 
-export type ListLocation = { name: string; kind: StorageKind; maxPageCount?: number };
+export interface ListLocation {
+  name: string;
+  kind: StorageKind;
+  maxPageCount?: number;
+}
 
 /** These change a list's order, distances or page size, but not which records it has. */
 const NON_FILTER_PARAMETERS = ['lat', 'lon', 'limit'];

@@ -9,12 +9,12 @@ import { createStoredItem } from './storedItem';
 import { createStoredList } from './storedList';
 
 /** The device's copy of one query's data. */
-export type StoredResponse = {
+export interface StoredResponse {
   /** Resolves to undefined when nothing is stored. */
   read: () => Promise<unknown>;
   write: (data: unknown) => Promise<void>;
   remove: () => Promise<void>;
-};
+}
 
 function findStoredResponse(storage: OfflineStorage, queryKey: QueryKey): StoredResponse | null {
   const key = getOperationKey(queryKey);

@@ -1,12 +1,16 @@
 import { sumByteCounts } from './byteCount';
 
-export type CacheEntry = { name: string; byteCount: number; viewedAt: number };
+export interface CacheEntry {
+  name: string;
+  byteCount: number;
+  viewedAt: number;
+}
 
-type EvictionRules = {
+interface EvictionRules {
   maxByteCount: number;
   maxCount?: number;
   isPinned?: (name: string) => boolean;
-};
+}
 
 /**
  * Returns the names to remove so that `entries` fit the limits, least recently viewed first.

@@ -4,14 +4,21 @@ import type { MediaSize } from '@/api/generated/types.gen';
 
 export const OFFLINE_DIRECTORY = 'offline';
 
-export type ItemReference = { kind: EntityType; id: string };
+export interface ItemReference {
+  kind: EntityType;
+  id: string;
+}
 
 export const STORAGE_KINDS = ['tour', 'venue', 'article'] as const;
 
 /** The category under which Settings counts a file. Events count as `venue`. */
 export type StorageKind = (typeof STORAGE_KINDS)[number];
 
-export type MediaFile = { key: string; size: MediaSize; kind: StorageKind };
+export interface MediaFile {
+  key: string;
+  size: MediaSize;
+  kind: StorageKind;
+}
 
 const LIST_PREFIX = 'list-';
 const USER_LIST_PREFIX = `${LIST_PREFIX}user-`;

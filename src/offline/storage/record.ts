@@ -2,9 +2,13 @@
  * Increase when a stored response or index changes shape. Records of another version, downloads
  * included, are treated as absent.
  */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
-export type StoredRecord<Data = unknown> = { formatVersion: number; savedAt: number; data: Data };
+export interface StoredRecord<Data = unknown> {
+  formatVersion: number;
+  savedAt: number;
+  data: Data;
+}
 
 export function serializeRecord(data: unknown, savedAt: number): string {
   const record: StoredRecord = { formatVersion: FORMAT_VERSION, savedAt, data };

@@ -1,4 +1,5 @@
 import type { LatLng, Region } from 'react-native-maps';
+import { toRadians } from '@/geo/angles';
 import type { Camera, Size } from '@/geo/camera';
 import type { Coordinates } from '@/geo/coordinates';
 import { getWorldSize } from '@/geo/mercator';
@@ -15,7 +16,7 @@ export function convertToRegion({ center, zoom }: Camera, size: Size): Region {
   const degreesPerDp = 360 / getWorldSize(zoom);
   return {
     ...convertToLatLng(center),
-    latitudeDelta: size.height * degreesPerDp * Math.cos((center.lat * Math.PI) / 180),
+    latitudeDelta: size.height * degreesPerDp * Math.cos(toRadians(center.lat)),
     longitudeDelta: size.width * degreesPerDp,
   };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ArticleSummary } from '@/api/generated/types.gen';
 import { SectionLabel } from '@/components/ui/SectionHeader';
 import type { GridRow } from './gridRows';
-import { SectionList } from './SectionList';
+import { ArticleList } from './ArticleList';
 import type { ArticlePages } from './useArticles';
 
 interface ArticleGridProps {
@@ -16,7 +16,7 @@ interface ArticleGridProps {
 export function ArticleGrid({ query, rows, renderCard }: ArticleGridProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <SectionList
+    <ArticleList
       query={query}
       data={rows}
       getItemType={row => row.columnCount}

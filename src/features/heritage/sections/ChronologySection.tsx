@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { ArticleCover } from '../ArticleCover';
 import { ArticleLink } from './ArticleLink';
 import { ArticleTeaser } from './ArticleTeaser';
-import { SectionList } from './SectionList';
+import { ArticleList } from './ArticleList';
 import { useArticles } from './useArticles';
 
 /** The column has a fixed width, so that the axis is straight. Four digits must fit it. */
@@ -64,7 +64,7 @@ function TimelineEntry({ article }: { article: ArticleSummary }): ReactNode {
 export function ChronologySection(): ReactNode {
   const query = useArticles('chronology');
   return (
-    <SectionList
+    <ArticleList
       query={query}
       data={query.data}
       keyExtractor={article => article.id}

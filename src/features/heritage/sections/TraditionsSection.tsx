@@ -7,7 +7,7 @@ import { useLocalize } from '@/i18n/localize';
 import { ArticleCover } from '../ArticleCover';
 import { ArticleLink } from './ArticleLink';
 import { ArticleTeaser } from './ArticleTeaser';
-import { SectionList } from './SectionList';
+import { ArticleList } from './ArticleList';
 import { useArticles } from './useArticles';
 
 function LeadTraditionCard({ article }: { article: ArticleSummary }): ReactNode {
@@ -39,7 +39,7 @@ function TraditionRow({ article }: { article: ArticleSummary }): ReactNode {
 export function TraditionsSection(): ReactNode {
   const query = useArticles('traditions');
   return (
-    <SectionList
+    <ArticleList
       query={query}
       data={query.data}
       keyExtractor={article => article.id}

@@ -1,4 +1,5 @@
 /** A city's frame has its origin at the center, meters as units, and axes along its streets. */
+import { toRadians } from '@/geo/angles';
 import type { Coordinates } from '@/geo/coordinates';
 import { getWorldSize, projectToPixel, type Pixel } from '@/geo/mercator';
 import { projectToScreen, unprojectFromScreen, type Viewport } from '../viewport';
@@ -15,7 +16,7 @@ export interface Area {
 }
 
 export function getPixelsPerMeter(origin: Coordinates, zoom: number): number {
-  return getWorldSize(zoom) / (EQUATOR_METERS * Math.cos((origin.lat * Math.PI) / 180));
+  return getWorldSize(zoom) / (EQUATOR_METERS * Math.cos(toRadians(origin.lat)));
 }
 
 export function projectToFrame(origin: Coordinates, position: Coordinates): Pixel {
@@ -51,5 +52,5 @@ export function alignToFrame(
 ): void {
   const { x, y } = projectToScreen(viewport, origin);
   context.translate(x, y);
-  context.rotate((GRID_ROTATION_DEGREES * Math.PI) / 180);
+  context.rotate(toRadians(GRID_ROTATION_DEGREES));
 }

@@ -8,14 +8,14 @@ import { useTabListPadding } from '@/components/ui/insets';
 import { sizes } from '@/theme/tokens';
 import type { ArticlePages } from './useArticles';
 
-interface SectionListProps<Row> extends Pick<
+interface ArticleListProps<Row> extends Pick<
   FlashListProps<Row>,
   'data' | 'renderItem' | 'getItemType' | 'keyExtractor'
 > {
   query: ArticlePages;
 }
 
-export function SectionList<Row>(props: SectionListProps<Row>): ReactNode {
+export function ArticleList<Row>(props: ArticleListProps<Row>): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useTabListPadding();
   return (
