@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { EditorTour } from '@/api/generated/types.gen';
 import { expectAccessible } from './support/accessibility';
-import { createTour, createVenue } from './support/factories/content';
+import { createText, createTour, createVenue } from './support/factories/content';
 import { expect, test } from './support/fixtures';
 import { closeTo, dragPanorama, readPixel, waitForScene } from './support/tours/scenes';
 
@@ -114,4 +114,14 @@ test('the viewer has no accessibility violations', async ({ app, page }) => {
   await waitForScene(page, 'Entrance');
   await page.getByRole('button', { name: 'Turn and zoom buttons' }).tap();
   await expectAccessible(page);
+});
+
+test('a long venue name stays inside the header', async ({ app, page, editor }) => {
+  const name = 'Museum of the History and Everyday Life of the Peoples of the Fergana Valley';
+  const venue = await createVenue(editor, { name: createText(name) });
+  const { id } = await createTour(editor, { venueId: venue.id });
+
+  await app.open(`/tours/${id}`);
+
+  await expect(page.getByText(name)).toBeInViewport({ ratio: 1 });
 });

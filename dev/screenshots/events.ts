@@ -84,7 +84,7 @@ scenario('filters', async ({ page, app, t }) => {
 scenario('date-picker', async ({ page, app, t }) => {
   await app.open('/events');
   await openFilters(page, t);
-  await page.getByRole('button', { name: new RegExp(`^${t('events.filters.to')}: `) }).tap();
+  await page.getByLabel(new RegExp(`^${t('events.filters.to')}: `)).tap();
   await page.getByRole('button', { name: t('common.done') }).waitFor();
 });
 

@@ -10,6 +10,7 @@ import { RatingLine } from './RatingLine';
 import { VenueTypeLabel } from './TypeLabel';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
+import { useHasLargeText } from './ui/useHasLargeText';
 
 interface VenueRowProps {
   venue: VenueSummary;
@@ -23,14 +24,17 @@ export const VenueRow = memo(function VenueRow({
   onPress,
 }: VenueRowProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDistance } = useFormat();
   return (
     <Touchable onPress={() => onPress(venue)} className="flex-row items-center gap-3.5 py-2.5">
-      <MediaImage
-        mediaKey={venue.coverKey}
-        size="thumbnail"
-        className="h-20 w-20 rounded-thumbnail"
-      />
+      {!hasLargeText && (
+        <MediaImage
+          mediaKey={venue.coverKey}
+          size="thumbnail"
+          className="h-20 w-20 rounded-thumbnail"
+        />
+      )}
       <View className="flex-1 gap-1">
         <View className="flex-row items-center justify-between gap-2">
           <VenueTypeLabel type={venue.type} />

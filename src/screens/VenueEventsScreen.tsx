@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shortenName } from '@/components/shortenName';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { VenueSchedule } from '@/features/events/venue/VenueSchedule';
@@ -14,7 +15,9 @@ export function VenueEventsScreen({ route }: ScreenProps<'VenueEvents'>): ReactN
   const { summary } = useVenue(venueId);
   return (
     <Screen>
-      <NavigationBar title={summary ? localize(summary.name).text : t('tabs.events')} />
+      <NavigationBar
+        title={summary ? shortenName(localize(summary.name).text) : t('tabs.events')}
+      />
       <VenueSchedule key={venueId} venueId={venueId} />
     </Screen>
   );

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
 import { PhotoViewer } from './PhotoViewer';
 
 it.each([
@@ -10,7 +11,7 @@ it.each([
     <PhotoViewer photoKeys={['a', 'b', 'c']} initialIndex={2} onClose={jest.fn()} />,
   );
 
-  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
 
   expect(await screen.findByText(expectedPosition)).toBeOnTheScreen();
 });

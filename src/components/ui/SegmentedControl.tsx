@@ -7,6 +7,7 @@ import { playSelectionHaptic } from './haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface Segment<Value> {
   value: Value;
@@ -31,11 +32,15 @@ export function SegmentedControl<Value extends string | number | null>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-control border border-border bg-surface px-0.5"
+      className={clsx(
+        'flex-row rounded-control border border-border bg-surface px-0.5',
+        hasLargeText && 'flex-wrap',
+      )}
     >
       {options.map(option => {
         const isSelected = option.value === value;

@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Note } from '@/components/ui/Note';
 import { TextButton } from '@/components/ui/TextButton';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 
 interface ActionNoteProps {
   icon: LucideIcon;
@@ -13,9 +15,10 @@ interface ActionNoteProps {
 
 /** A note beside the action that resolves it. */
 export function ActionNote({ icon, text, actionLabel, onPress }: ActionNoteProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="flex-row items-center gap-2">
-      <Note icon={icon} text={text} className="flex-1 py-1.5" />
+    <View className={clsx(!hasLargeText && 'flex-row items-center gap-2')}>
+      <Note icon={icon} text={text} className={clsx('py-1.5', !hasLargeText && 'flex-1')} />
       <TextButton label={actionLabel} onPress={onPress} />
     </View>
   );

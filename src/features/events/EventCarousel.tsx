@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { EventSummary } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Day } from '@/i18n/bishkekTime';
 import { sizes } from '@/theme/tokens';
 import { AdmissionLabel } from './AdmissionLabel';
@@ -30,6 +32,7 @@ const EventCard = memo(function EventCard({
   isVenueHidden,
 }: EventCardProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDates } = useEventFormat();
   const venueLabel = useVenueLabel(event.venue);
   return (
@@ -38,10 +41,17 @@ const EventCard = memo(function EventCard({
       className="grow flex-row items-center gap-3 rounded-group border border-border bg-surface p-2 pr-3"
       style={{ width }}
     >
-      <EventPoster event={event} className="min-h-18 w-15 self-stretch rounded-tile" />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="overline" color="accentLight" className="flex-1">
+      {!hasLargeText && (
+        <EventPoster event={event} className="min-h-18 w-15 self-stretch rounded-tile" />
+      )}
+      <View className={clsx('flex-1 gap-0.5', hasLargeText && 'pl-1')}>
+        <View
+          className={clsx(
+            'flex-row items-center justify-between gap-x-2',
+            hasLargeText && 'flex-wrap',
+          )}
+        >
+          <Text variant="overline" color="accentLight" className="shrink">
             {formatDates(event, today)}
           </Text>
           {!isVenueHidden && <DistanceLabel destination={event.venue} />}

@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTabBarInset } from '@/components/ui/insets';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDistanceKm } from '@/components/useDistanceKm';
 import { useFormat } from '@/i18n/useFormat';
 import { motion } from '@/theme/tokens';
@@ -34,9 +35,11 @@ export function PreviewCard({
   onHeightChange,
 }: PreviewCardProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDistance } = useFormat();
   const distanceKm = useDistanceKm(venue);
   const bottom = useTabBarInset();
+  const buttonClassName = hasLargeText ? 'grow' : 'flex-1';
   return (
     <Animated.View
       entering={ENTERING}
@@ -49,11 +52,13 @@ export function PreviewCard({
         className="mx-floatingMargin mb-2.5 gap-3 rounded-card border border-border bg-surface p-3"
       >
         <Touchable onPress={() => onOpen(venue)} className="flex-row items-center gap-3.5">
-          <MediaImage
-            mediaKey={venue.coverKey}
-            size="thumbnail"
-            className="h-22 w-26 rounded-thumbnail"
-          />
+          {!hasLargeText && (
+            <MediaImage
+              mediaKey={venue.coverKey}
+              size="thumbnail"
+              className="h-22 w-26 rounded-thumbnail"
+            />
+          )}
           <View className="flex-1 gap-1">
             <View className="pr-7">
               <VenueTypeLabel type={venue.type} />
@@ -71,14 +76,19 @@ export function PreviewCard({
             />
           </View>
         </Touchable>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             isCompact
             label={t('map.details')}
             onPress={() => onOpen(venue)}
-            className="flex-1"
+            className={buttonClassName}
           />
-          <RouteButton isCompact variant="secondary" destination={venue} className="flex-1" />
+          <RouteButton
+            isCompact
+            variant="secondary"
+            destination={venue}
+            className={buttonClassName}
+          />
         </View>
         <IconButton
           variant="plain"

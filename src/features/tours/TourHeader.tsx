@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LocalizedText, Scene } from '@/api/generated/types.gen';
 import { TranslationBadge } from '@/components/ContentText';
+import { shortenLongName } from '@/components/longName';
 import type { PanoramaCamera } from '@/components/panorama/camera';
 import { CameraControls } from '@/components/panorama/CameraControls';
 import { BackButton } from '@/components/ui/NavigationBar';
@@ -29,12 +30,12 @@ export function TourHeader({ camera, scene, sceneTitle, venueName }: TourHeaderP
       <PassThroughView className="flex-row items-start gap-2">
         <BackButton isClose variant="overlay" />
         <View className="pointer-events-none flex-1 items-start">
-          <View className="min-h-touchTarget justify-center rounded-control bg-overlayLight px-3 py-0.5">
+          <View className="min-h-touchTarget max-w-full justify-center rounded-control bg-overlayLight px-3 py-0.5">
             <Text role="heading" variant="heading3" numberOfLines={2}>
               {sceneTitle}
             </Text>
             <Text variant="small" numberOfLines={1}>
-              {localize(venueName).text}
+              {shortenLongName(localize(venueName).text)}
             </Text>
           </View>
           {localize(scene.title).isFallback && (

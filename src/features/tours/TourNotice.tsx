@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import Hand from 'lucide-react-native/icons/hand';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -9,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LoadingPlaceholder, Sweep } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useSettingsStore } from '@/stores/settings';
 
 export function dismissTourHint(): void {
@@ -25,13 +27,17 @@ interface NoticeProps {
 }
 
 function Notice({ icon, message, actionLabel, onAction }: NoticeProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="status"
-      className="mx-screenMargin mb-3 flex-row items-center gap-3 rounded-group border border-border bg-overlay px-4 py-2"
+      className={clsx(
+        'mx-screenMargin mb-3 rounded-group border border-border bg-overlay px-4 py-2',
+        !hasLargeText && 'flex-row items-center gap-3',
+      )}
     >
-      <Icon icon={icon} size="large" color="accentLight" />
-      <Text variant="smallMedium" className="flex-1">
+      {!hasLargeText && <Icon icon={icon} size="large" color="accentLight" />}
+      <Text variant="smallMedium" className={clsx(!hasLargeText && 'flex-1')}>
         {message}
       </Text>
       <TextButton label={actionLabel} onPress={onAction} />

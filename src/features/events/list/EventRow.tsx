@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { EventSummary } from '@/api/generated/types.gen';
 import { EventCategoryLabel } from '@/components/TypeLabel';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { getBishkekTime, type Day } from '@/i18n/bishkekTime';
 import { AdmissionLabel } from '../AdmissionLabel';
 import { DistanceLabel } from '../DistanceLabel';
@@ -20,12 +21,13 @@ export interface EventRowProps {
 
 export const EventRow = memo(function EventRow({ event, today }: EventRowProps): ReactNode {
   const { formatEnd } = useEventFormat();
+  const hasLargeText = useHasLargeText();
   const venueLabel = useVenueLabel(event.venue);
   return (
     <EventLink eventId={event.id} className="flex-row items-center gap-3.5 py-2">
-      <EventPoster event={event} className="h-19 w-16 rounded-control" />
+      {!hasLargeText && <EventPoster event={event} className="h-19 w-16 rounded-control" />}
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <EventCategoryLabel category={event.category} />
           <View className="flex-row gap-2.5">
             <DistanceLabel destination={event.venue} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EventCategoryLabel } from '@/components/TypeLabel';
 import { EdgeFade } from '@/components/ui/gradients';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDistanceKm } from '@/components/useDistanceKm';
 import { getBishkekTime } from '@/i18n/bishkekTime';
 import { useLocalize } from '@/i18n/localize';
@@ -22,6 +23,7 @@ const MAX_LARGE_TITLE_LENGTH = 22;
 
 export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDistance } = useFormat();
   const { formatEnd } = useEventFormat();
   const localize = useLocalize();
@@ -34,7 +36,7 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
       className="mb-2 min-h-43 flex-row overflow-hidden rounded-card border border-border bg-surface"
     >
       <EdgeFade edge="top" height="100%" color="indigo" />
-      <EventPoster event={event} className="w-32" />
+      {!hasLargeText && <EventPoster event={event} className="w-32" />}
       <View className="flex-1 gap-1.5 px-4 pb-3 pt-3.5">
         <EventCategoryLabel category={event.category} />
         <EventTitle

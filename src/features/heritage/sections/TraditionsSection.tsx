@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ArticleSummary } from '@/api/generated/types.gen';
 import { Divider } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useLocalize } from '@/i18n/localize';
 import { ArticleCover } from '../ArticleCover';
 import { ArticleLink } from './ArticleLink';
@@ -27,9 +28,10 @@ function LeadTraditionCard({ article }: { article: ArticleSummary }): ReactNode 
 
 function TraditionRow({ article }: { article: ArticleSummary }): ReactNode {
   const topic = useLocalize()(article.topic).text;
+  const hasLargeText = useHasLargeText();
   return (
     <ArticleLink articleId={article.id} className="flex-row items-center gap-3.5 py-2.5">
-      <ArticleCover article={article} className="h-21 w-21 rounded-thumbnail" />
+      {!hasLargeText && <ArticleCover article={article} className="h-21 w-21 rounded-thumbnail" />}
       <ArticleTeaser article={article} overline={topic} className="flex-1" />
       <Icon icon={ChevronRight} size="compact" color="onSurfaceMuted" />
     </ArticleLink>

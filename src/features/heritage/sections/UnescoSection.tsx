@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ArticleSummary } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/Badge';
 import { EdgeFade } from '@/components/ui/gradients';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { ArticleCover } from '../ArticleCover';
 import { formatArticleYear } from '../articleYear';
 import { ArticleGrid } from './ArticleGrid';
@@ -48,10 +49,11 @@ function SiteCard({ article }: { article: ArticleSummary }): ReactNode {
 
 export function UnescoSection(): ReactNode {
   const query = useArticles('unesco');
+  const hasLargeText = useHasLargeText();
   return (
     <ArticleGrid
       query={query}
-      rows={createLeadGrid(query.data ?? [], 2)}
+      rows={createLeadGrid(query.data ?? [], hasLargeText ? 1 : 2)}
       renderCard={(article, columnCount) =>
         columnCount === 1 ? <LeadSiteCard article={article} /> : <SiteCard article={article} />
       }
