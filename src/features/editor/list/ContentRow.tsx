@@ -62,7 +62,7 @@ export function ContentRow({ kind, item, onPress, onMenuPress }: ContentRowProps
           <Text variant={getNameVariant(title)} numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="small" color="onSurfaceMuted" numberOfLines={1}>
+          <Text variant="small" color="onSurfaceMuted" numberOfLines={2}>
             {details}
           </Text>
           <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
