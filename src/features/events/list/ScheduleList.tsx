@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PagedList } from '@/components/PagedList';
 import { Divider } from '@/components/ui/Group';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { getBishkekDay } from '@/i18n/bishkekTime';
 import { sizes } from '@/theme/tokens';
 import { EventCarousel } from '../EventCarousel';
@@ -42,6 +43,8 @@ export function ScheduleList({
 }: ScheduleListProps): ReactNode {
   const { t } = useTranslation();
   const today = getBishkekDay(now);
+  const hasLargeText = useHasLargeText();
+  const dayIndices = rows.flatMap((row, index) => (row.type === 'day' ? [index] : []));
   const isEmpty = rows.length === 0 && ongoingEvents.length === 0;
 
   function loadOngoingPage(): void {
@@ -72,7 +75,8 @@ export function ScheduleList({
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderRow}
-      stickyHeaderIndices={rows.flatMap((row, index) => (row.type === 'day' ? [index] : []))}
+      // In large text, a pinned header would cover a third of the list.
+      stickyHeaderIndices={hasLargeText ? [] : dayIndices}
       contentContainerStyle={{
         paddingHorizontal: sizes.screenMargin,
         paddingBottom: bottomPadding,
