@@ -5,7 +5,10 @@ const EMPTY_PAGE = { items: [], nextCursor: null };
 for (const queue of ['reported', 'few_reports', 'hidden'] as const) {
   scenario(queue.replace('_', '-'), async ({ page, app, t, editor }) => {
     await app.open('/editor/moderation', { session: editor });
-    await page.getByRole('tab', { name: t(`moderation.queues.${queue}`) }).first().tap();
+    await page
+      .getByRole('tab', { name: t(`moderation.queues.${queue}`) })
+      .first()
+      .tap();
     await page.getByRole('article').first().waitFor();
   });
 }
