@@ -5,7 +5,7 @@ import { swipeLeft } from '../../e2e/support/swipe';
 import { scenario } from './support/scenario';
 
 const PATH = '/me/favorites';
-const LONG_NAME = 'Абдылас Малдыбаев атындагы Кыргыз улуттук академиялык опера жана балет театры';
+const LONG_NAME = 'Ысык-Көл облусундагы көчмөндөр цивилизациясынын жана кол өнөрчүлүгүнүн музейи';
 
 scenario('favorites', async ({ page, app, t, visitor }) => {
   await app.grantLocation();

@@ -13,6 +13,7 @@ import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Badge } from '@/components/ui/Badge';
 import { showMenu } from '@/components/ui/overlays';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDistanceKm } from '@/components/useDistanceKm';
 import { useLocalize } from '@/i18n/localize';
 import { useFormat } from '@/i18n/useFormat';
@@ -30,6 +31,7 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
   const localize = useLocalize();
   const { formatDistance } = useFormat();
   const distanceKm = useDistanceKm(venue);
+  const hasLargeText = useHasLargeText();
   const removeLabel = t('favorites.remove');
 
   function openMenu(): void {
@@ -50,7 +52,11 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
       <MediaImage
         mediaKey={venue.coverKey}
         size="thumbnail"
-        className={clsx('h-23 w-27 rounded-thumbnail', !isAvailable && 'opacity-40')}
+        className={clsx(
+          'rounded-thumbnail',
+          hasLargeText ? 'h-14 w-14' : 'h-23 w-27',
+          !isAvailable && 'opacity-40',
+        )}
       />
       <View className="flex-1 items-start gap-1">
         <VenueTypeLabel type={venue.type} />

@@ -10,6 +10,7 @@ import { invalidateChanges } from '@/api/invalidation';
 import { showErrorToast } from '@/components/errorMessages';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/toast';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useRequireConnection } from '@/components/useRequireConnection';
 
 const DECISIONS = {
@@ -36,10 +37,11 @@ export function ModerationActions({ review }: { review: Review }): ReactNode {
   const sendDecision = requireConnection((decision: Decision) => {
     if (!isPending) mutate(decision);
   });
+  const buttonClasses = useHasLargeText() ? 'w-full' : 'flex-1';
   const isHidden = review.status === 'hidden';
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         isCompact
         variant="secondary"
@@ -47,7 +49,7 @@ export function ModerationActions({ review }: { review: Review }): ReactNode {
         label={isHidden ? t('moderation.restoreHidden') : t('moderation.restore')}
         isBusy={isPending && variables === 'restored'}
         onPress={() => sendDecision('restored')}
-        className="flex-1"
+        className={buttonClasses}
       />
       {!isHidden && (
         <Button
@@ -57,7 +59,7 @@ export function ModerationActions({ review }: { review: Review }): ReactNode {
           label={t('moderation.hide')}
           isBusy={isPending && variables === 'hidden'}
           onPress={() => sendDecision('hidden')}
-          className="flex-1"
+          className={buttonClasses}
         />
       )}
     </View>

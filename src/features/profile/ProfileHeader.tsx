@@ -18,7 +18,12 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
     <View>
       <View className="h-42 overflow-hidden rounded-b-card" style={{ paddingTop }}>
         <View aria-hidden className="absolute inset-0">
-          <Image alt="" source={lakeImage} contentPosition="top" style={StyleSheet.absoluteFill} />
+          <Image
+            alt=""
+            source={lakeImage}
+            contentPosition="bottom"
+            style={StyleSheet.absoluteFill}
+          />
         </View>
         <View className="h-navigationBar justify-center px-floatingMargin">
           <SettingsButton />

@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DateTimeField } from '@/components/dateTime/DateTimeField';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { createBishkekInstant, getBishkekDay, getBishkekTime } from '@/i18n/bishkekTime';
 
 interface InstantFieldProps {
@@ -17,23 +19,24 @@ export function InstantField({
   value,
   onChange,
 }: InstantFieldProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const day = getBishkekDay(value);
   const time = getBishkekTime(value);
   return (
-    <View className="grow flex-row gap-2">
+    <View className={clsx('grow gap-2', !hasLargeText && 'flex-row')}>
       <DateTimeField
         mode="date"
         label={dayLabel}
         value={day}
         onChange={newDay => onChange(createBishkekInstant(newDay, time))}
-        className="flex-1"
+        className={clsx(!hasLargeText && 'flex-1')}
       />
       <DateTimeField
         mode="time"
         label={timeLabel}
         value={time}
         onChange={newTime => onChange(createBishkekInstant(day, newTime))}
-        className="w-2/5"
+        className={clsx(!hasLargeText && 'w-2/5')}
       />
     </View>
   );

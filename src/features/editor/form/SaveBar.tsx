@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EventStatus } from '@/api/generated/types.gen';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useIsOffline } from '@/offline/connectivity';
 import { isPublicStatus } from '../records/status';
 
@@ -15,6 +16,7 @@ interface SaveBarProps {
 export function SaveBar({ status, savingStatus, onSave }: SaveBarProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
   const isPublic = isPublicStatus(status);
 
   function renderButton(label: string, newStatus: EventStatus, isPrimary: boolean): ReactNode {
@@ -28,7 +30,7 @@ export function SaveBar({ status, savingStatus, onSave }: SaveBarProps): ReactNo
         isDisabled={isOffline}
         onPress={save}
         onDisabledPress={save}
-        className="flex-1"
+        className={hasLargeText ? 'shrink grow' : 'flex-1'}
       />
     );
   }

@@ -24,7 +24,7 @@ export function ContentActions({ kind }: { kind: ContentKind }): ReactNode {
         icon={Plus}
         label={t(`editor.kinds.${kind}.add`)}
         onPress={() => navigation.navigate(contentKinds[kind].formRoute, {})}
-        className="flex-1"
+        className="shrink grow"
       />
     </ActionBar>
   );

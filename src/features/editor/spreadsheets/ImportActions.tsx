@@ -41,9 +41,9 @@ export function ImportActions({
         isBusy={isPending && !mainAction}
         isDisabled={isPending && mainAction !== null}
         onPress={chooseFile}
-        className="flex-1"
+        className="shrink grow"
       />
-      {mainAction && <Button {...mainAction} isBusy={isPending} className="flex-1" />}
+      {mainAction && <Button {...mainAction} isBusy={isPending} className="shrink grow" />}
     </ActionBar>
   );
 }

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { shortenLongName } from '@/components/longName';
 import { MediaImage } from '@/components/MediaImage';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useLocalize } from '@/i18n/localize';
 
 interface VenueCardProps {
@@ -21,6 +23,7 @@ interface VenueCardProps {
 export function VenueCard({ venueId, knownVenue, children }: VenueCardProps): ReactNode {
   const { t } = useTranslation();
   const localize = useLocalize();
+  const hasLargeText = useHasLargeText();
   const query = useQuery({ ...getVenueOptions({ path: { id: venueId } }), enabled: !knownVenue });
   const venue = knownVenue ?? query.data;
   return (
@@ -30,7 +33,7 @@ export function VenueCard({ venueId, knownVenue, children }: VenueCardProps): Re
           <MediaImage
             mediaKey={venue.coverKey}
             size="thumbnail"
-            className="h-23 w-29 rounded-thumbnail"
+            className={clsx('rounded-thumbnail', hasLargeText ? 'h-14 w-14' : 'h-23 w-29')}
           />
           <View className="flex-1 gap-1">
             <VenueTypeLabel type={venue.type} />
