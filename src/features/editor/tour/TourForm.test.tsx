@@ -9,20 +9,24 @@ import { TourForm } from './TourForm';
 
 const PATH = '/editor/tours/t1';
 
-function renderForm(overrides = {}) {
+/** The hint appears once the panorama has loaded. */
+const findAimHint = () =>
+  screen.findByText('Drag to aim the hotspot', { includeHiddenElements: true });
+
+async function renderForm(overrides = {}) {
   const tour = createEditorTour(overrides);
   mockUpdate('tours', tour);
-  return renderWithProviders(<TourForm tour={tour} />);
+  await renderWithProviders(<TourForm tour={tour} />);
+  if (tour.scenes.length > 0) await findAimHint();
 }
 
-async function rotateCamera(rotation: { yaw: number; pitch: number }) {
-  await screen.findByText('Drag to aim the hotspot', { includeHiddenElements: true });
+function rotateCamera(rotation: { yaw: number; pitch: number }) {
   act(() => screen.getByTestId('panorama-canvas').props.camera.rotate(rotation));
 }
 
 it('places a hotspot under the crosshair', async () => {
   await renderForm();
-  await rotateCamera({ yaw: 40, pitch: -10 });
+  rotateCamera({ yaw: 40, pitch: -10 });
   await pressButton('Place hotspot');
 
   expect((await saveRecord(PATH)).scenes[0].hotspots).toEqual([
@@ -32,7 +36,7 @@ it('places a hotspot under the crosshair', async () => {
 
 it('takes the opening direction from the current view', async () => {
   await renderForm();
-  await rotateCamera({ yaw: 200, pitch: 30 });
+  rotateCamera({ yaw: 200, pitch: 30 });
   await pressButton(/Start from this view/);
 
   expect((await saveRecord(PATH)).scenes[0].initialYaw).toBe(-160);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startSession } from '@/stores/session';
 import { getRequests, setOffline } from '../../../../test/api';
 import { stubPendingImages } from '../../../../test/expoImagePicker';
@@ -18,7 +18,7 @@ import {
   TYPED_TEXT,
   VENUE_ID,
 } from '../../../../test/reviewEditor';
-import { fillField, pressButton } from '../../../../test/userActions';
+import { pressButton } from '../../../../test/userActions';
 
 let ownReviews: ReturnType<typeof mockOwnReviews>;
 let app: Awaited<ReturnType<typeof openEditor>>;
@@ -108,7 +108,8 @@ it('is announced as saved when the editor closes', async () => {
 
 it('asks before closing when the device cannot store it', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
-  await fillField('Your impressions', 'A longer text that was not stored.');
+  const textField = await findTextField();
+  await act(async () => fireEvent.changeText(textField, 'A longer text that was not stored.'));
 
   await pressButton('Close');
 
