@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { OptionSheet } from '../form/OptionSheet';
 import { useSceneName } from './useSceneName';
 
@@ -21,6 +23,7 @@ interface HotspotBarProps {
 /** Chooses the scene that the next hotspot leads to, and places that hotspot. */
 export function HotspotBar({ scene, scenes, onPlace }: HotspotBarProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const getSceneName = useSceneName(scenes);
   const [isOpen, setIsOpen] = useState(false);
   const [chosenId, setChosenId] = useState<string | null>(null);
@@ -40,11 +43,11 @@ export function HotspotBar({ scene, scenes, onPlace }: HotspotBarProps): ReactNo
   const label = t('editor.tour.hotspotTarget');
   const isPlaced = scene.hotspots.some(({ toSceneId }) => toSceneId === target.value);
   return (
-    <View className="flex-row items-center gap-2 py-2.5 pl-4 pr-3">
+    <View className={clsx('gap-2 py-2.5 pl-4 pr-3', !hasLargeText && 'flex-row items-center')}>
       <Touchable
         aria-label={`${label}: ${target.label}`}
         onPress={() => setIsOpen(true)}
-        className="min-h-touchTarget flex-1 justify-center"
+        className="min-h-touchTarget shrink grow justify-center"
       >
         <Text variant="caption" color="onSurfaceMuted">
           {label}
@@ -62,7 +65,7 @@ export function HotspotBar({ scene, scenes, onPlace }: HotspotBarProps): ReactNo
         icon={isPlaced ? Move : Plus}
         label={t(isPlaced ? 'editor.tour.moveHotspot' : 'editor.tour.placeHotspot')}
         onPress={() => onPlace(target.value)}
-        className="max-w-44"
+        className={clsx(!hasLargeText && 'max-w-44')}
       />
       <OptionSheet
         isOpen={isOpen}
