@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EventCategory, VenueType } from '@/api/generated/types.gen';
@@ -18,12 +18,18 @@ function TypeLabel({ icon, color, label }: CategoryStyle & { label: string }): R
   );
 }
 
-export function VenueTypeLabel({ type, detail }: { type: VenueType; detail?: string }): ReactNode {
+export const VenueTypeLabel = memo(function VenueTypeLabel({
+  type,
+  detail,
+}: {
+  type: VenueType;
+  detail?: string;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <TypeLabel {...venueTypeStyles[type]} label={joinDetails(t(`venueTypes.${type}`), detail)} />
   );
-}
+});
 
 export function EventCategoryLabel({ category }: { category: EventCategory }): ReactNode {
   const { t } = useTranslation();

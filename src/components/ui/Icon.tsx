@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, iconSizes, type ColorName } from '@/theme/tokens';
 
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 'regular',
   color = 'onSurface',
@@ -27,4 +27,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

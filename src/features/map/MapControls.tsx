@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EdgeFade } from '@/components/ui/gradients';
@@ -11,7 +11,10 @@ interface MapControlsProps {
 }
 
 /** The search field and the chips, which float over the top of the map. */
-export function MapControls({ onSearch, onHeightChange }: MapControlsProps): ReactNode {
+export const MapControls = memo(function MapControls({
+  onSearch,
+  onHeightChange,
+}: MapControlsProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -24,4 +27,4 @@ export function MapControls({ onSearch, onHeightChange }: MapControlsProps): Rea
       <TypeChips />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker, MapPadding } from '@/adapters/map';
 import { useAdapters } from '@/adapters/context';
@@ -9,7 +9,7 @@ import { useLocalize } from '@/i18n/localize';
 import { useImageUri } from '@/offline/useImageUri';
 import { useCoordinates } from '@/stores/location';
 import { ClusterMarker } from './markers/ClusterMarker';
-import { doesLabelFit } from './markers/labelPlacement';
+import { doesLabelFit, groupByLatitude } from './markers/labelPlacement';
 import { getRingSegments } from './markers/ringSegments';
 import { SELECTED_MARKER_ANCHOR, SelectedMarker } from './markers/SelectedMarker';
 import { getVenueMarkerAnchor, VenueMarker } from './markers/VenueMarker';
@@ -31,6 +31,7 @@ export function VenueMap(props: VenueMapProps): ReactNode {
   const { t } = useTranslation();
   const localize = useLocalize();
   const [zoom, setZoom] = useState(camera.zoom);
+  const bands = useMemo(() => groupByLatitude(venues), [venues]);
   const coverKey = selectedVenue?.coverKey;
   const cover = useImageUri(
     coverKey ? { key: coverKey, size: 'thumbnail', kind: 'venue', isPrivate: false } : null,
@@ -45,7 +46,7 @@ export function VenueMap(props: VenueMapProps): ReactNode {
   }
 
   function createVenueMarker(venue: VenueSummary): MapMarker {
-    const hasLabel = doesLabelFit(venue, { points: venues, zoom, getLabel });
+    const hasLabel = doesLabelFit(venue, { bands, zoom, getLabel });
     const label = hasLabel ? getLabel(venue) : null;
     return {
       view: <VenueMarker type={venue.type} label={label} />,

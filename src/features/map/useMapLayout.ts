@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { MapPadding } from '@/adapters/map';
 import { useTabBarInset } from '@/components/ui/insets';
@@ -24,21 +24,26 @@ export interface MapLayout {
   setCardHeight: (height: number) => void;
 }
 
+/** Ignores the height of 0 that a covered screen reports, which would render the map again. */
+function useMeasuredHeight(estimatedHeight: number): [number, (height: number) => void] {
+  const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
+  const updateHeight = useCallback((height: number) => {
+    if (height > 0) setMeasuredHeight(height);
+  }, []);
+  return [measuredHeight ?? estimatedHeight, updateHeight];
+}
+
 /** Divides the screen between the controls, the map, and the sheet or the preview card. */
 export function useMapLayout(hasCard: boolean): MapLayout {
   const { width, height: windowHeight } = useWindowDimensions();
   const tabBarInset = useTabBarInset();
-  // A hidden screen measures 0, and the offline banner makes it shorter than the window.
-  const [screenHeight, setScreenHeight] = useState(0);
-  const [controlsHeight, setControlsHeight] = useState(0);
-  const [cardHeight, setCardHeight] = useState(0);
+  // The offline banner makes the screen shorter than the window.
+  const [height, setScreenHeight] = useMeasuredHeight(windowHeight);
+  const [top, setControlsHeight] = useMeasuredHeight(ESTIMATED_CONTROLS_HEIGHT);
+  const [cardHeight, setCardHeight] = useMeasuredHeight(ESTIMATED_CARD_HEIGHT);
 
-  const height = screenHeight || windowHeight;
-  const top = controlsHeight || ESTIMATED_CONTROLS_HEIGHT;
   const collapsedSheetHeight = tabBarInset + SHEET_PEEK_HEIGHT;
-  const bottom = hasCard
-    ? tabBarInset + (cardHeight || ESTIMATED_CARD_HEIGHT)
-    : collapsedSheetHeight;
+  const bottom = hasCard ? tabBarInset + cardHeight : collapsedSheetHeight;
 
   return {
     padding: { top, bottom },

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { useAndroidBackHandler } from '@/components/ui/useAndroidBackHandler';
@@ -45,6 +45,8 @@ export function useMapPanel(
   );
   const isListOpen = state.kind !== 'closed' && state.kind !== 'preview';
 
+  const openSearch = useCallback(() => setState(SEARCH), []);
+
   function openWithoutKeyboard(nextState: PanelState): void {
     Keyboard.dismiss();
     setState(nextState);
@@ -67,7 +69,7 @@ export function useMapPanel(
     isListOpen,
     isSearching: state.kind === 'search',
     openList: () => setState({ kind: 'list' }),
-    openSearch: () => setState(SEARCH),
+    openSearch,
     openGroup: members =>
       openWithoutKeyboard({ kind: 'group', venueIds: members.map(({ id }) => id) }),
     openPreview: venue => openWithoutKeyboard({ kind: 'preview', venueId: venue.id }),

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Region } from '@/api/generated/types.gen';
 import { Group } from '@/components/ui/Group';
@@ -12,7 +12,7 @@ import { setRegionFilter, useMapFiltersStore } from '@/stores/mapFilters';
 
 const OPTIONS = [null, ...Object.values(Region)];
 
-export function RegionFilter(): ReactNode {
+export const RegionFilter = memo(function RegionFilter(): ReactNode {
   const { t } = useTranslation();
   const selectedRegion = useMapFiltersStore(state => state.region);
   const [isOpen, setIsOpen] = useState(false);
@@ -49,4 +49,4 @@ export function RegionFilter(): ReactNode {
       </Sheet>
     </>
   );
-}
+});

@@ -14,7 +14,7 @@ import type { VenueResults } from '../useVenueResults';
 import { sortByDistance } from './sortByDistance';
 import { VenueListPlaceholder } from './VenueListPlaceholder';
 
-/** A small window keeps a keystroke cheap, because each one replaces every row. */
+/** A small window keeps a keystroke cheap, because each one renders every mounted row. */
 const WINDOW_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 4, windowSize: 3 };
 
 interface RowProps {
@@ -54,7 +54,8 @@ export function VenueList({ venues, results, onVenuePress }: VenueListProps): Re
         {...WINDOW_PROPS}
         ref={listRef}
         data={rows}
-        keyExtractor={venue => venue.id}
+        // Keyed by index, a new result updates the mounted rows instead of replacing them.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <Row venue={item} onPress={onVenuePress} />}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<VenueListPlaceholder results={results} />}

@@ -11,10 +11,34 @@ const DISC_RADIUS = 18;
 const CHARACTER_WIDTH = 6.2;
 const LABEL_PADDING = 12;
 
+/** In degrees of latitude: the farthest that a label and its neighbor's disc reach at any zoom. */
+const BAND_HEIGHT =
+  ((MAX_LABEL_SIZE.height + 2 * DISC_RADIUS) * 360) / getWorldSize(MIN_LABEL_ZOOM);
+
+type LatitudeBands<Point> = ReadonlyMap<number, readonly Point[]>;
+
 interface MarkerScene<Point> {
-  points: readonly Point[];
+  bands: LatitudeBands<Point>;
   zoom: number;
   getLabel: (point: Point) => string;
+}
+
+function getBandIndex({ lat }: MapPoint): number {
+  return Math.floor(lat / BAND_HEIGHT);
+}
+
+/** Groups `points`, so that a label is compared with two bands instead of the whole catalog. */
+export function groupByLatitude<Point extends MapPoint>(
+  points: readonly Point[],
+): LatitudeBands<Point> {
+  const bands = new Map<number, Point[]>();
+  for (const point of points) {
+    const bandIndex = getBandIndex(point);
+    const band = bands.get(bandIndex);
+    if (band) band.push(point);
+    else bands.set(bandIndex, [point]);
+  }
+  return bands;
 }
 
 function estimateLabelSize(label: string): Size {
@@ -27,14 +51,16 @@ function estimateLabelSize(label: string): Size {
 /** Whether a label under `point` would cover no other marker. Of two labels, the lower wins. */
 export function doesLabelFit<Point extends MapPoint>(
   point: Point,
-  { points, zoom, getLabel }: MarkerScene<Point>,
+  { bands, zoom, getLabel }: MarkerScene<Point>,
 ): boolean {
   if (zoom < MIN_LABEL_ZOOM) return false;
   const { width, height } = estimateLabelSize(getLabel(point));
   const dpPerLonDegree = getWorldSize(zoom) / 360;
   const dpPerLatDegree = dpPerLonDegree / Math.cos(toRadians(point.lat));
+  const bandIndex = getBandIndex(point);
+  const neighbors = [...(bands.get(bandIndex) ?? []), ...(bands.get(bandIndex - 1) ?? [])];
 
-  return !points.some(neighbor => {
+  return !neighbors.some(neighbor => {
     const offsetY = (point.lat - neighbor.lat) * dpPerLatDegree;
     if (offsetY < 0 || offsetY > height + 2 * DISC_RADIUS || neighbor === point) return false;
     const gap = Math.abs(neighbor.lon - point.lon) * dpPerLonDegree - width / 2;
