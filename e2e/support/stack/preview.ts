@@ -6,11 +6,23 @@ import { runExpo } from '../../../dev/services/expo';
 import { previewProjectDirectory } from '../../../dev/services/paths';
 import { BROWSER_API_URL, ports, exportDirectory } from './settings';
 
+export interface ExportOptions {
+  /** Minifies as a release does. The tests keep the names, for readable stack traces. */
+  shouldMinify?: boolean;
+}
+
 /** Exports the preview, unless `E2E_REUSE_EXPORT` is set and an earlier export exists. */
-export function exportPreview(): void {
+export function exportPreview({ shouldMinify }: ExportOptions): void {
   if (process.env.E2E_REUSE_EXPORT && fs.existsSync(exportDirectory)) return;
   runExpo(
-    ['export', '--platform', 'web', '--no-minify', '--output-dir', exportDirectory],
+    [
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      exportDirectory,
+      ...(shouldMinify ? [] : ['--no-minify']),
+    ],
     { EXPO_PUBLIC_API_URL: BROWSER_API_URL },
     previewProjectDirectory,
   );

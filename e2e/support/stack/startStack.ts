@@ -4,7 +4,7 @@ import { startInbox } from '../../../dev/services/inbox';
 import { findOccupiedPort } from '../../../dev/services/ports';
 import { startProcessGroup } from '../../../dev/services/processGroup';
 import { createServerCommands, migrateDatabase } from '../../../dev/services/server';
-import { exportPreview, servePreview } from './preview';
+import { exportPreview, servePreview, type ExportOptions } from './preview';
 import {
   apiUrl,
   databaseUrl,
@@ -33,12 +33,15 @@ async function createRunData(): Promise<void> {
  * Starts the preview, the API, the worker and the inbox on a new database, which `loadData` fills
  * first. Returns the function that stops them and removes their data.
  */
-export async function startStack(loadData: () => void): Promise<() => Promise<void>> {
+export async function startStack(
+  loadData: () => void,
+  exportOptions: ExportOptions = {},
+): Promise<() => Promise<void>> {
   const occupiedPort = await findOccupiedPort(Object.values(ports));
   if (occupiedPort) {
     throw new Error(`Port ${occupiedPort} is in use. Set E2E_BASE_PORT to another port.`);
   }
-  exportPreview();
+  exportPreview(exportOptions);
   await createRunData();
   loadData();
 
