@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { useTabListPadding } from './insets';
@@ -23,7 +24,7 @@ function renderPill({ text1, props, hide, isVisible }: ToastConfigParams<ToastOp
         <TextButton
           label={action.label}
           color="dangerFill"
-          className="ml-1"
+          className="ml-1 shrink"
           onPress={() => {
             hide();
             action.onPress();
@@ -39,5 +40,26 @@ const toastConfig = { pill: renderPill };
 /** Renders what `showToast` shows, above the tab bar or the keyboard. */
 export function ToastHost(): ReactNode {
   const bottomOffset = useTabListPadding();
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
+  return (
+    <KeyboardStickyView style={styles.container}>
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
+});

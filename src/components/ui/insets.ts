@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme/tokens';
 
-const MIN_BOTTOM_INSET = 12;
+export const MIN_BOTTOM_INSET = 12;
 
 /** Returns the distance that pinned controls keep from the screen's bottom edge. */
 export function useBottomInset(): number {

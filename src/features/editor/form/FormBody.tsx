@@ -13,7 +13,12 @@ export function useScrollToField(): (field: View | null) => void {
   };
 }
 
-export function FormBody({ children }: { children: ReactNode }): ReactNode {
+interface FormBodyProps {
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function FormBody({ footer, children }: FormBodyProps): ReactNode {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -23,7 +28,7 @@ export function FormBody({ children }: { children: ReactNode }): ReactNode {
   }
 
   return (
-    <FormScrollView ref={scrollViewRef} className="px-screenMargin pb-6 pt-3">
+    <FormScrollView ref={scrollViewRef} footer={footer} className="px-screenMargin pb-6 pt-3">
       <View ref={contentRef} collapsable={false} className="gap-4">
         <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       </View>

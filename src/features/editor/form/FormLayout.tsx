@@ -50,15 +50,18 @@ export function FormLayout<Saved extends EditorRecord, Values extends RecordValu
           <LanguageTabs recordForm={recordForm} />
         </View>
       )}
-      <FormBody>
+      <FormBody
+        footer={
+          <SaveBar
+            status={record?.status ?? 'draft'}
+            savingStatus={savingStatus}
+            onSave={saveWithStatus}
+          />
+        }
+      >
         {record && <RecordSummary record={record} />}
         {children}
       </FormBody>
-      <SaveBar
-        status={record?.status ?? 'draft'}
-        savingStatus={savingStatus}
-        onSave={saveWithStatus}
-      />
     </Screen>
   );
 }

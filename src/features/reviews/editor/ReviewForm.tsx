@@ -60,7 +60,21 @@ export function ReviewForm({ initialState, context }: ReviewFormProps): ReactNod
           )
         }
       />
-      <FormScrollView ref={scrollRef}>
+      <FormScrollView
+        ref={scrollRef}
+        footer={
+          <ActionBar>
+            <Button
+              label={review ? t('common.save') : t('reviews.editor.submit')}
+              isBusy={isSubmitting || photoActions.encodingCount > 0}
+              isDisabled={isOffline}
+              onPress={actions.submitReview}
+              onDisabledPress={actions.submitReview}
+              className="flex-1"
+            />
+          </ActionBar>
+        }
+      >
         <EditorNotices review={review} origin={origin} onDiscard={actions.discardDraft} />
         <VenueCard venueId={context.venueId} knownVenue={review?.venue}>
           <RatingInput control={form.control} isDisabled={isSubmitting} />
@@ -82,16 +96,6 @@ export function ReviewForm({ initialState, context }: ReviewFormProps): ReactNod
         />
         {name && !isHidden && <Note icon={Eye} text={t('reviews.editor.visibility', { name })} />}
       </FormScrollView>
-      <ActionBar>
-        <Button
-          label={review ? t('common.save') : t('reviews.editor.submit')}
-          isBusy={isSubmitting || photoActions.encodingCount > 0}
-          isDisabled={isOffline}
-          onPress={actions.submitReview}
-          onDisabledPress={actions.submitReview}
-          className="flex-1"
-        />
-      </ActionBar>
     </>
   );
 }
