@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   NavigationContainer,
@@ -50,10 +49,7 @@ export function NavigationShell({ children, ...containerProps }: NavigationShell
         documentTitle={{ formatter: () => t('app.name') }}
         {...containerProps}
       >
-        <BottomSheetModalProvider>
-          {children}
-          <OverlayHost />
-        </BottomSheetModalProvider>
+        <OverlayHost>{children}</OverlayHost>
       </NavigationContainer>
       <ToastHost />
     </ConnectionStatusBar>

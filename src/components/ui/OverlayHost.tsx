@@ -1,10 +1,10 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AlertDialog } from './AlertDialog';
-import { Button } from './Button';
+import { View } from 'react-native';
+import { ConfirmationDialog } from './ConfirmationDialog';
 import { Group } from './Group';
 import { ListRow } from './ListRow';
-import { answerConfirmation, closeMenu, useOverlayStore } from './overlays';
+import { closeMenu, useOverlayStore } from './overlays';
 import { Sheet } from './Sheet';
 
 function MenuSheet(): ReactNode {
@@ -29,33 +29,23 @@ function MenuSheet(): ReactNode {
   );
 }
 
-function ConfirmationDialog(): ReactNode {
-  const { t } = useTranslation();
-  const { confirmation, resolveConfirmation } = useOverlayStore();
-  if (!confirmation) return null;
-  const { confirmLabel, cancelLabel = t('common.cancel'), details, ...dialogProps } = confirmation;
-  return (
-    <AlertDialog
-      isOpen={resolveConfirmation !== null}
-      onClose={() => answerConfirmation(false)}
-      {...dialogProps}
-    >
-      {details}
-      <Button
-        label={confirmLabel}
-        variant={confirmation.isDestructive ? 'destructiveFilled' : 'primary'}
-        onPress={() => answerConfirmation(true)}
-      />
-      <Button label={cancelLabel} variant="secondary" onPress={() => answerConfirmation(false)} />
-    </AlertDialog>
-  );
-}
-
-/** Renders what `showMenu` and `requestConfirmation` open. */
-export function OverlayHost(): ReactNode {
+/** Hosts the sheets and confirmations above `children`, the navigator. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  // `aria-modal` hides only a view's siblings, and only on iOS.
+  const isCovered = useOverlayStore(state => state.openSheetCount > 0);
   return (
     <>
-      <MenuSheet />
+      <BottomSheetModalProvider>
+        <View
+          collapsable={false}
+          accessibilityElementsHidden={isCovered}
+          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+          className="flex-1"
+        >
+          {children}
+        </View>
+        <MenuSheet />
+      </BottomSheetModalProvider>
       <ConfirmationDialog />
     </>
   );

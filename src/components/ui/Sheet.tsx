@@ -1,9 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme/tokens';
 import { useBottomInset } from './insets';
+import { registerOpenSheet } from './overlays';
 import { SectionHeader } from './SectionHeader';
 import { sheetAppearanceProps, SheetBackdrop } from './sheetParts';
 import { useAndroidBackHandler } from './useAndroidBackHandler';
@@ -24,18 +26,22 @@ export function Sheet({ isOpen, onClose, title, trailing, children }: SheetProps
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  useAndroidBackHandler(isOpen, onClose);
+  // A sheet is above every screen, so it hides while sign-in or a deep link covers its own.
+  const isShown = useIsFocused() && isOpen;
+  useAndroidBackHandler(isShown, onClose);
+
+  useEffect(() => (isShown ? registerOpenSheet() : undefined), [isShown]);
 
   useEffect(() => {
-    if (isOpen) {
+    if (isShown) {
       Keyboard.dismiss();
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
       // Dismissing a modal that is not presented would block its next presentation.
       modalRef.current?.dismiss();
     }
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
+    isPresentedRef.current = isShown;
+  }, [isShown]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
+import { Modal, Platform } from 'react-native';
 import { renderWithProviders } from '../../../test/render';
 import { requestConfirmation, showMenu } from './overlays';
 import { showToast } from './toast';
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
 
 it.each([
   ['Delete', true],
@@ -17,6 +20,16 @@ it.each([
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
 
   await expect(answer).resolves.toBe(expectedAnswer);
+});
+
+it('shows a confirmation on iOS without a Modal, which another Modal would block', async () => {
+  await renderWithProviders(null);
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  act(() => void requestConfirmation({ icon: Trash, title: 'Delete it?', confirmLabel: 'Delete' }));
+
+  expect(screen.getByRole('heading', { name: 'Delete it?' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
 it('runs the chosen menu action', async () => {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface MenuAction {
@@ -30,6 +31,7 @@ export interface Confirmation {
 interface OverlayState {
   menu: Menu | null;
   isMenuOpen: boolean;
+  openSheetCount: number;
   confirmation: Confirmation | null;
   resolveConfirmation: ((isConfirmed: boolean) => void) | null;
 }
@@ -37,9 +39,16 @@ interface OverlayState {
 export const useOverlayStore = create<OverlayState>(() => ({
   menu: null,
   isMenuOpen: false,
+  openSheetCount: 0,
   confirmation: null,
   resolveConfirmation: null,
 }));
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  useOverlayStore.setState(state => ({ openSheetCount: state.openSheetCount + 1 }));
+  return () => useOverlayStore.setState(state => ({ openSheetCount: state.openSheetCount - 1 }));
+}
 
 /** Opens a sheet of actions. */
 export function showMenu(menu: Menu): void {
@@ -53,6 +62,7 @@ export function closeMenu(): void {
 /** Opens a dialog and resolves to whether the user confirmed. It cancels an open one. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   answerConfirmation(false);
+  Keyboard.dismiss();
   return new Promise(resolve => {
     useOverlayStore.setState({ confirmation, resolveConfirmation: resolve });
   });

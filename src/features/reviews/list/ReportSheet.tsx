@@ -13,7 +13,6 @@ import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
-import { useSignInRequestStore } from '@/stores/signInRequest';
 
 interface ReportSheetProps {
   /** The sheet is open while this is set. */
@@ -24,8 +23,6 @@ interface ReportSheetProps {
 export function ReportSheet({ review, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const [reason, setReason] = useState<ReportReason | null>(null);
-  // After a 401, the sheet would cover the sign-in screen.
-  const isSigningIn = useSignInRequestStore(state => state.request !== null);
   const report = useMutation({
     ...reportReviewMutation(),
     onSuccess: () => {
@@ -45,11 +42,7 @@ export function ReportSheet({ review, onClose }: ReportSheetProps): ReactNode {
   }
 
   return (
-    <Sheet
-      isOpen={review !== null && !isSigningIn}
-      onClose={closeSheet}
-      title={t('reviews.report.title')}
-    >
+    <Sheet isOpen={review !== null} onClose={closeSheet} title={t('reviews.report.title')}>
       <Text color="onSurfaceVariant">{t('reviews.report.message')}</Text>
       <View role="radiogroup" aria-label={t('reviews.report.title')} className="py-2">
         <Group>

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { renderWithProviders } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+function SheetOpener() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Filters">
+        <Button label="Done" onPress={() => setIsOpen(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+it('hides the screen behind it from screen readers', async () => {
+  await renderWithProviders(<SheetOpener />);
+
+  await pressButton('Open');
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+it('returns the screen to screen readers when it closes', async () => {
+  await renderWithProviders(<SheetOpener />);
+  await pressButton('Open');
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
+});
