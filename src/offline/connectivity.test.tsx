@@ -18,13 +18,6 @@ it.each<[string, Reachability[]]>([
   ['reachability is unknown', [[true, null]]],
   ['the connection is unknown', [[null, null]]],
   [
-    'the API answers again',
-    [
-      [true, false],
-      [true, true],
-    ],
-  ],
-  [
     'the signal returns',
     [
       [false, false],
@@ -47,10 +40,26 @@ it.each<[string, Reachability[]]>([
       [true, null],
     ],
   ],
+  [
+    'Android validates a network on which the API is still unreachable',
+    [
+      [true, false],
+      [true, true],
+    ],
+  ],
 ])('shows the banner when %s', async (_description, states) => {
   await reportStates(states);
 
   expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
+});
+
+it('hides the banner when a check of the API passes, even without a NetInfo event', async () => {
+  await reportStates([[true, false]]);
+  const [{ reachabilityTest }] = jest.mocked(NetInfo.configure).mock.lastCall;
+
+  await act(() => reachabilityTest(new Response(null, { status: 200 })));
+
+  expect(screen.queryByText(BANNER_TEXT)).toBeNull();
 });
 
 it('checks reachability against the API and no other host', async () => {

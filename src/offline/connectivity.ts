@@ -21,10 +21,20 @@ export function useIsOffline(): boolean {
 
 /** Makes NetInfo's check of the API the source of TanStack Query's online state. */
 export function watchConnectivity(): () => void {
+  let hasFailedCheck = false;
+
+  // Android reports its own verdict as `isInternetReachable` despite `useNativeReachability`, and
+  // NetInfo emits no event for a check whose result is unchanged. So a pass is recorded here.
+  async function recordCheck(response: Response): Promise<boolean> {
+    hasFailedCheck = response.status !== 200;
+    onlineManager.setOnline(!hasFailedCheck);
+    return !hasFailedCheck;
+  }
+
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.status === 200,
+    reachabilityTest: recordCheck,
     reachabilityShortTimeout: OFFLINE_CHECK_INTERVAL_MS,
     reachabilityRequestTimeout: REQUEST_TIMEOUT_MS,
     useNativeReachability: false,
@@ -32,11 +42,10 @@ export function watchConnectivity(): () => void {
   // Removes the library's default source, the browser's `online` event.
   onlineManager.setEventListener(() => undefined);
 
-  let hasFailedCheck = false;
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }: NetInfoState) => {
     // NetInfo reports null whenever it starts a check, which must not hide the banner meanwhile.
     if (isConnected === false) hasFailedCheck = false;
-    else if (typeof isInternetReachable === 'boolean') hasFailedCheck = !isInternetReachable;
+    else if (isInternetReachable === false) hasFailedCheck = true;
     onlineManager.setOnline(isConnected !== false && !hasFailedCheck);
   });
 }
