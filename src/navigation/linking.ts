@@ -1,9 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { APP_LINK_PREFIX } from '@/components/links/shareLink';
 import type { RootStackParamList } from './types';
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: [APP_LINK_PREFIX],
+  // The default gives up after 150 ms, which drops the link on a slow phone's cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // A linked screen opens above the tabs, so that Back stays inside the app.
     initialRouteName: 'Tabs',
