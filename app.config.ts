@@ -110,6 +110,8 @@ export function createAppConfig(environment: Environment): ExpoConfig {
         backgroundImage: './assets/adaptive-icon-background.png',
         monochromeImage: './assets/adaptive-icon-monochrome.png',
       },
+      // Drafts, a user's lists and 300 MB of downloads do not belong in a cloud backup.
+      allowBackup: false,
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     ios: {
@@ -120,7 +122,8 @@ export function createAppConfig(environment: Environment): ExpoConfig {
     },
     plugins: [
       ...permissionPlugins,
-      ['expo-localization', { supportedLocales: { ios: ['ru', 'ky', 'en'] } }],
+      // Without `supportsRTL: false`, a phone set to Arabic or Hebrew mirrors every screen.
+      ['expo-localization', { supportsRTL: false, supportedLocales: { ios: ['ru', 'ky', 'en'] } }],
       [
         'expo-splash-screen',
         { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: BACKGROUND_COLOR },

@@ -49,6 +49,17 @@ describe('the generated Android manifest', () => {
     ]);
   });
 
+  it('keeps the layout left-to-right in every system language', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
+  it("keeps the app's data out of cloud backups", () => {
+    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
   it('holds the Android Maps key', () => {
     expect(manifest.application[0]['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'android-maps-key' },
