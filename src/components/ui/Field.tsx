@@ -1,10 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" className="flex-row items-center gap-1.5">

@@ -1,7 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, typography } from '@/theme/tokens';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors, getTint, typography } from '@/theme/tokens';
+
+/** Android draws a selection in this exact color, where iOS lightens it and also tints the caret. */
+const SELECTION_COLOR = Platform.select({
+  android: getTint('accent', 0.35),
+  default: colors.accent,
+});
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,7 +19,8 @@ export function Input({ className, style, ...props }: InputProps): ReactNode {
     <TextInput
       keyboardAppearance="dark"
       placeholderTextColor={colors.onSurfaceMuted}
-      selectionColor={colors.accent}
+      selectionColor={SELECTION_COLOR}
+      selectionHandleColor={colors.accent}
       cursorColor={colors.accentLight}
       maxFontSizeMultiplier={2}
       className={clsx('min-w-0 flex-1', className)}

@@ -45,7 +45,8 @@ export function Switch({
       className={clsx('min-h-touchTarget flex-row items-center gap-2.5', className)}
     >
       {icon && <Icon icon={icon} color={iconColor} />}
-      <Text variant="label" className="shrink grow">
+      {/* With `grow`, Yoga would stretch a content-sized switch across its parent. */}
+      <Text variant="label" className="mr-auto shrink">
         {label}
       </Text>
       <View
