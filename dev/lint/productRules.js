@@ -45,6 +45,11 @@ const restrictedImports = {
       message: 'The index bundles every function. Import date-fns/<function>.',
     },
     {
+      name: 'expo-haptics',
+      importNames: ['impactAsync', 'notificationAsync', 'selectionAsync'],
+      message: "These ignore Android's touch feedback setting. Use src/components/ui/haptics.",
+    },
+    {
       name: 'react-native',
       importNames: ['Alert', 'ActivityIndicator', 'KeyboardAvoidingView', 'SafeAreaView'],
       message: 'Use the design system in src/components/ui.',
@@ -69,6 +74,25 @@ const restrictedSyntax = [
   {
     selector: "Property[key.name='fontWeight']",
     message: 'Android ignores fontWeight on bundled fonts. Use a Text variant.',
+  },
+  {
+    selector:
+      "JSXOpeningElement[name.name='Text'] > JSXAttribute[name.name='className'] Literal[value=/\\bgrow\\b/]",
+    message: 'Yoga stretches a content-sized parent around a growing child. Use an auto margin.',
+  },
+  {
+    selector:
+      'JSXElement[openingElement.name.name=/^Form(ScrollView|Body)$/] ~ JSXElement[openingElement.name.name=/^(Action|Save)Bar$/]',
+    message: "The keyboard covers a bar that follows a form. Pass it as the form's footer.",
+  },
+  {
+    selector:
+      "MemberExpression[object.name='Intl'][property.name=/^(DisplayNames|ListFormat|RelativeTimeFormat|Segmenter)$/]",
+    message: 'Hermes lacks this Intl constructor. Use src/i18n.',
+  },
+  {
+    selector: 'MemberExpression[object.name=/^(crypto|document|localStorage|navigator|window)$/]',
+    message: 'This browser API exists only in the preview.',
   },
   {
     selector: "JSXAttribute[name.name='className'] Literal[value=/-\\[/]",

@@ -1,6 +1,6 @@
 /**
- * Increase when a stored response or index changes shape. Records of another version, downloads
- * included, are treated as absent.
+ * Increase when a stored response or index changes shape, and only together with a tested
+ * migration: `parseRecord` treats a record of another version as absent, downloads included.
  */
 const FORMAT_VERSION = 1;
 
