@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
@@ -10,28 +10,31 @@ import type { ToastOptions } from './toast';
 
 function renderPill({ text1, props, hide, isVisible }: ToastConfigParams<ToastOptions>): ReactNode {
   const { icon, action } = props;
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
   return (
-    <View
-      role="status"
-      aria-hidden={!isVisible}
-      className="mx-floatingMargin min-h-touchTarget flex-row items-center gap-2.5 rounded-card bg-onSurface px-5"
-    >
-      {icon && <Icon icon={icon} color="background" />}
-      <Text variant="label" color="background" className="shrink py-2.5">
-        {text1}
-      </Text>
-      {action && isVisible && (
-        <TextButton
-          label={action.label}
-          color="dangerFill"
-          className="ml-1 shrink"
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
+    <KeyboardStickyView>
+      <View
+        role="status"
+        aria-hidden={!isVisible}
+        className="mx-floatingMargin min-h-touchTarget flex-row items-center gap-2.5 rounded-card bg-onSurface px-5"
+      >
+        {icon && <Icon icon={icon} color="background" />}
+        <Text variant="label" color="background" className="shrink py-2.5">
+          {text1}
+        </Text>
+        {action && isVisible && (
+          <TextButton
+            label={action.label}
+            color="dangerFill"
+            className="ml-1 shrink"
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -40,26 +43,12 @@ const toastConfig = { pill: renderPill };
 /** Renders what `showToast` shows, above the tab bar or the keyboard. */
 export function ToastHost(): ReactNode {
   const bottomOffset = useTabListPadding();
-  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
   return (
-    <KeyboardStickyView style={styles.container}>
-      <Toast
-        config={toastConfig}
-        position="bottom"
-        bottomOffset={bottomOffset}
-        avoidKeyboard={false}
-      />
-    </KeyboardStickyView>
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      avoidKeyboard={false}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    pointerEvents: 'box-none',
-  },
-});
