@@ -35,17 +35,12 @@ export interface FieldProps {
 export function Field({ label, note, error, children }: FieldProps): ReactNode {
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-baseline justify-between gap-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="smallMedium" color="onSurfaceVariant" className="shrink">
           {label}
         </Text>
         {note ? (
-          <Text
-            variant="small"
-            color="onSurfaceMuted"
-            numberOfLines={1}
-            className="flex-1 text-right"
-          >
+          <Text variant="small" color="onSurfaceMuted" className="shrink">
             {note}
           </Text>
         ) : null}
