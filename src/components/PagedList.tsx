@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode, Ref } from 'react';
@@ -26,9 +27,12 @@ export function PagedList<Item>({
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const refreshControl = usePullToRefresh(refetch);
 
   function loadNextPage(): void {
+    // A covered list may measure its rows as 0 high, and would then load every page.
+    if (!navigation.isFocused()) return;
     // Joins a running request instead of restarting it.
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   }
