@@ -9,7 +9,7 @@ from muras.content.kinds import ARTICLES
 from muras.content.saving import create_record, lock_record, update_record
 from muras.content.schemas import EditorListPage, EditorListQuery
 from muras.database import DatabaseSession
-from muras.parameters import PathId
+from muras.parameters import NewRecordId, PathId
 
 router = APIRouter(prefix="/articles")
 
@@ -23,9 +23,12 @@ async def list_editor_articles(
 
 @router.post("", status_code=201)
 async def create_article(
-    data: ArticleCreate, session: DatabaseSession, editor: CurrentEditor
+    data: ArticleCreate,
+    session: DatabaseSession,
+    editor: CurrentEditor,
+    record_id: NewRecordId = None,
 ) -> EditorArticle:
-    article = await create_record(session, ARTICLES, data, editor.id)
+    article = await create_record(session, ARTICLES, data, editor.id, record_id)
     return await fetch_editor_record(session, ARTICLES, article.id, EditorArticle)
 
 

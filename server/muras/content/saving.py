@@ -2,14 +2,16 @@
 
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.content.inputs import ContentInput
 from muras.content.kinds import ContentKind, RecordT
 from muras.content.records import add_record, change_record, check_version
 from muras.content.references import check_references
-from muras.errors import NotFoundError
+from muras.errors import ApplicationError, ErrorCode, NotFoundError
 from muras.realtime.changes import announce_change
 
 
@@ -40,7 +42,13 @@ async def create_record(
 ) -> RecordT:
     await check_references(session, data, kind.image_type)
     record = add_record(session, kind, data, editor_id, record_id)
-    await session.flush()
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        message = f"A record with the id {record_id} exists already"
+        raise ApplicationError(ErrorCode.STALE_VERSION, message) from error
     if await is_record_public(session, kind, record):
         announce_change(session, kind.entity_type, record.id)
     return record

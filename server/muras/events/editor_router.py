@@ -16,7 +16,7 @@ from muras.events.editor_schemas import (
     EventCreate,
     EventUpdate,
 )
-from muras.parameters import PathId
+from muras.parameters import NewRecordId, PathId
 
 router = APIRouter(prefix="/events")
 
@@ -30,9 +30,12 @@ async def list_editor_events(
 
 @router.post("", status_code=201)
 async def create_event(
-    data: EventCreate, session: DatabaseSession, editor: CurrentEditor
+    data: EventCreate,
+    session: DatabaseSession,
+    editor: CurrentEditor,
+    record_id: NewRecordId = None,
 ) -> EditorEvent:
-    event = await create_record(session, EVENTS, data, editor.id)
+    event = await create_record(session, EVENTS, data, editor.id, record_id)
     return await fetch_editor_record(session, EVENTS, event.id, EditorEvent)
 
 

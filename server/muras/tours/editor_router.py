@@ -7,7 +7,7 @@ from muras.content.editor_queries import fetch_editor_record, list_editor_record
 from muras.content.kinds import TOURS
 from muras.content.schemas import EditorListPage, EditorListQuery
 from muras.database import DatabaseSession
-from muras.parameters import PathId
+from muras.parameters import NewRecordId, PathId
 from muras.tours import service
 from muras.tours.editor_schemas import EditorTour, TourCreate, TourUpdate
 
@@ -23,9 +23,9 @@ async def list_editor_tours(
 
 @router.post("", status_code=201)
 async def create_tour(
-    data: TourCreate, session: DatabaseSession, editor: CurrentEditor
+    data: TourCreate, session: DatabaseSession, editor: CurrentEditor, record_id: NewRecordId = None
 ) -> EditorTour:
-    tour = await service.create_tour(session, data, editor.id)
+    tour = await service.create_tour(session, data, editor.id, record_id)
     return await fetch_editor_record(session, TOURS, tour.id, EditorTour)
 
 

@@ -8,7 +8,7 @@ from muras.content.kinds import VENUES
 from muras.content.saving import create_record
 from muras.content.schemas import EditorListPage, EditorListQuery
 from muras.database import DatabaseSession
-from muras.parameters import PathId
+from muras.parameters import NewRecordId, PathId
 from muras.venues import service
 from muras.venues.editor_schemas import EditorVenue, VenueCreate, VenueUpdate
 
@@ -24,9 +24,12 @@ async def list_editor_venues(
 
 @router.post("", status_code=201)
 async def create_venue(
-    data: VenueCreate, session: DatabaseSession, editor: CurrentEditor
+    data: VenueCreate,
+    session: DatabaseSession,
+    editor: CurrentEditor,
+    record_id: NewRecordId = None,
 ) -> EditorVenue:
-    venue = await create_record(session, VENUES, data, editor.id)
+    venue = await create_record(session, VENUES, data, editor.id, record_id)
     return await fetch_editor_record(session, VENUES, venue.id, EditorVenue)
 
 

@@ -26,6 +26,32 @@ def test_editor_can_read_a_draft(client, collection, post_record, editor_headers
     assert response.json() == record
 
 
+def test_repeated_record_id_creates_no_copy(client, collection, post_record, editor_headers):
+    record = post_record(collection)
+
+    response = client.post(
+        f"/editor/{collection}",
+        params={"recordId": record["id"]},
+        json=record,
+        headers=editor_headers,
+    )
+
+    assert (response.status_code, response.json()["code"]) == (409, "stale_version")
+
+
+def test_record_takes_the_id_that_the_client_chose(client, editor_headers):
+    record_id = "6f1c2a54-0b5e-4d0a-9a53-1d2f3c4b5a69"
+
+    response = client.post(
+        "/editor/venues",
+        params={"recordId": record_id},
+        json=build_venue_body(),
+        headers=editor_headers,
+    )
+
+    assert response.json()["id"] == record_id
+
+
 def test_record_without_a_status_is_a_draft(client, editor_headers):
     body = build_venue_body()
     del body["status"]

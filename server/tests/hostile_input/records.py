@@ -42,6 +42,7 @@ CONSTANT_VALUES = {
     "queue": "few_reports",
     "radiusKm": 20,
     "reason": "spam",
+    "recordId": None,
     "searchAliases": ["ГИМ"],
     "section": "chronology",
     "size": "preview",

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { pickDateTime } from '../../../../test/adapters/datePicker';
-import { createPage, getRequests, matchPath, mockApi } from '../../../../test/api';
+import { createErrorBody, createPage, getRequests, matchPath, mockApi } from '../../../../test/api';
 import { mockUpdate, saveRecord } from '../../../../test/editorArea';
 import { createEditorEvent, createListItem } from '../../../../test/factories/editorRecords';
 import { renderWithProviders } from '../../../../test/render';
@@ -51,6 +51,23 @@ it('creates one record on a double tap', async () => {
 
   await screen.findByText('Saved');
   expect(getRequests('post', '/editor/events')).toHaveLength(1);
+});
+
+it('updates the new record when a save is repeated after a lost response', async () => {
+  mockApi.onPost(matchPath('/editor/events')).timeoutOnce();
+  mockApi.onPost(matchPath('/editor/events')).reply(409, createErrorBody('stale_version'));
+  mockApi.onPut(matchPath('/editor/events/.+')).reply(200, { ...event, status: 'draft' });
+  await renderForm(true);
+  await pressButton('Save');
+  await screen.findByText('Can’t reach the server. Check your connection.');
+
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  const { recordId } = getRequests('post', '/editor/events')[0].query;
+  expect(getRequests('put', `/editor/events/${recordId}`)).toMatchObject([
+    { body: { version: 1 } },
+  ]);
 });
 
 it('cancels the event after a confirmation', async () => {

@@ -1,13 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import { useId, useState } from 'react';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getApiError } from '@/api/errors';
 import type { EventStatus } from '@/api/generated/types.gen';
 import { showErrorToast } from '@/components/errorMessages';
 import { showToast } from '@/components/ui/toast';
-import type { EditorRecord } from '../records/recordApi';
+import { saveNewRecord, type EditorRecord } from '../records/recordApi';
 import { useSaveReporter } from '../records/useSaveReporter';
 import { confirmMerge } from './confirmMerge';
 import type { FormDefinition, RecordValues } from './formDefinition';
@@ -39,7 +40,8 @@ export function useRecordSave<
 }: RecordSaveOptions<Saved, Values, Input>): RecordSave<Saved, Input> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const mutationKey = ['saveRecord', useId()];
+  const [newRecordId] = useState(() => randomUUID());
+  const mutationKey = ['saveRecord', newRecordId];
   const [record, setRecord] = useState(initialRecord);
   const reportSave = useSaveReporter(kind);
 
@@ -65,7 +67,7 @@ export function useRecordSave<
       const submittedValues = structuredClone(form.getValues());
       const savedRecord = await (record
         ? api.updateRecord(record.id, { ...input, version: record.version })
-        : api.createRecord(input));
+        : saveNewRecord(api, newRecordId, input));
       if (!savedRecord) return;
       rebaseForm(savedRecord, submittedValues);
       reportSave(savedRecord.status, record?.status ?? 'draft');
@@ -78,7 +80,7 @@ export function useRecordSave<
   });
 
   function saveInput(input: Input): void {
-    // `isPending` lags by a render, in which a second tap would create a second record.
+    // `isPending` lags by a render, in which a second tap would send a second request.
     if (queryClient.isMutating({ mutationKey }) === 0) mutate(input);
   }
 

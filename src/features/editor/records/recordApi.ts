@@ -26,7 +26,7 @@ export type RecordInput<Update> = Omit<Update, 'version'>;
 
 export interface RecordApi<Saved, Input> {
   fetchRecord: (id: string) => Promise<Saved>;
-  createRecord: (body: Input) => Promise<Saved>;
+  createRecord: (recordId: string, body: Input) => Promise<Saved>;
   /** Resolves to null when the editor declines a warning, and nothing is saved. */
   updateRecord: (id: string, body: Input & { version: number }) => Promise<Saved | null>;
 }
@@ -51,27 +51,45 @@ async function updateVenue(id: string, body: VenueUpdate): Promise<EditorVenue |
 
 export const venueApi: RecordApi<EditorVenue, RecordInput<VenueUpdate>> = {
   fetchRecord: id => readData(sdk.getEditorVenue({ ...OPTIONS, path: { id } })),
-  createRecord: body => readData(sdk.createVenue({ ...OPTIONS, body })),
+  createRecord: (recordId, body) =>
+    readData(sdk.createVenue({ ...OPTIONS, query: { recordId }, body })),
   updateRecord: updateVenue,
 };
 
 export const eventApi: RecordApi<EditorEvent, RecordInput<EventUpdate>> = {
   fetchRecord: id => readData(sdk.getEditorEvent({ ...OPTIONS, path: { id } })),
-  createRecord: body => readData(sdk.createEvent({ ...OPTIONS, body })),
+  createRecord: (recordId, body) =>
+    readData(sdk.createEvent({ ...OPTIONS, query: { recordId }, body })),
   updateRecord: (id, body) => readData(sdk.updateEvent({ ...OPTIONS, path: { id }, body })),
 };
 
 export const tourApi: RecordApi<EditorTour, RecordInput<TourUpdate>> = {
   fetchRecord: id => readData(sdk.getEditorTour({ ...OPTIONS, path: { id } })),
-  createRecord: body => readData(sdk.createTour({ ...OPTIONS, body })),
+  createRecord: (recordId, body) =>
+    readData(sdk.createTour({ ...OPTIONS, query: { recordId }, body })),
   updateRecord: (id, body) => readData(sdk.updateTour({ ...OPTIONS, path: { id }, body })),
 };
 
 export const articleApi: RecordApi<EditorArticle, RecordInput<ArticleUpdate>> = {
   fetchRecord: id => readData(sdk.getEditorArticle({ ...OPTIONS, path: { id } })),
-  createRecord: body => readData(sdk.createArticle({ ...OPTIONS, body })),
+  createRecord: (recordId, body) =>
+    readData(sdk.createArticle({ ...OPTIONS, query: { recordId }, body })),
   updateRecord: (id, body) => readData(sdk.updateArticle({ ...OPTIONS, path: { id }, body })),
 };
+
+/** Creates the record, or updates the one that an earlier attempt with a lost response created. */
+export async function saveNewRecord<Saved, Input>(
+  api: RecordApi<Saved, Input>,
+  id: string,
+  body: Input,
+): Promise<Saved | null> {
+  try {
+    return await api.createRecord(id, body);
+  } catch (error) {
+    if (getApiError(error).code !== 'stale_version') throw error;
+    return api.updateRecord(id, { ...body, version: 1 });
+  }
+}
 
 /** Saves the record's current fields again with another `status`. */
 export async function updateRecordStatus<Saved extends EditorRecord>(
