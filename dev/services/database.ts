@@ -1,5 +1,5 @@
 import os from 'node:os';
-import { Client, DatabaseError, defaults, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, defaults, escapeIdentifier, escapeLiteral } from 'pg';
 
 // The server's driver reads an address without a host as the local socket; pg would use TCP.
 defaults.host = process.platform === 'linux' ? '/var/run/postgresql' : '/tmp';
@@ -30,8 +30,12 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 function getDatabaseIdentifier(databaseUrl: string): string {
-  return escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
 async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
@@ -53,8 +57,14 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  // WITH (FORCE) fails for an ordinary role while autovacuum works on the database.
   await runMaintenanceStatement(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${getDatabaseIdentifier(databaseUrl)} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(getDatabaseName(databaseUrl))} AND usename = current_user`,
+  );
+  await runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${getDatabaseIdentifier(databaseUrl)}`,
   );
 }

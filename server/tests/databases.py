@@ -9,6 +9,10 @@ from muras.orm import Base
 
 ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/15")
+TERMINATE_OWN_SESSIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = :name AND usename = current_user"
+)
 
 
 @contextmanager
@@ -26,7 +30,9 @@ def create_temporary_database():
         yield make_url(ADMIN_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
     finally:
         with admin_engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+            # WITH (FORCE) fails for an ordinary role while autovacuum works on the database.
+            connection.execute(TERMINATE_OWN_SESSIONS, {"name": name})
+            connection.execute(text(f"DROP DATABASE {name}"))
 
 
 def delete_all_rows(engine):
