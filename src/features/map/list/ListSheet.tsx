@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -33,6 +34,7 @@ export function ListSheet(props: ListSheetProps): ReactNode {
   );
   const animatedIndex = useSharedValue(0);
   const [isRaised, setIsRaised] = useState(false);
+  const isFocused = useIsFocused();
 
   useAnimatedReaction(
     () => animatedIndex.get() > 0.01,
@@ -42,12 +44,17 @@ export function ListSheet(props: ListSheetProps): ReactNode {
   );
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() / FADE_DISTANCE }));
 
+  // A covered container can measure 0, and the sheet would then fall from the top on return.
+  // An expanded sheet stays mounted, to keep its scroll position.
+  if (!isFocused && !isExpanded) return null;
   return (
     <BottomSheet
       {...sheetAppearanceProps}
       index={isExpanded ? 1 : 0}
       snapPoints={snapPoints}
       animatedIndex={animatedIndex}
+      // The opening spring overshoots the lower stop, which would mount the rows for a moment.
+      animateOnMount={false}
       enableDynamicSizing={false}
       onChange={index => onExpandedChange(index === 1)}
     >
