@@ -16,6 +16,9 @@ export const SHEET_PEEK_HEIGHT = 72;
 /** The share of the way to the upper stop over which the rows fade in. */
 const FADE_DISTANCE = 0.15;
 
+/** Overshooting the lower stop would mount the rows for a moment. */
+const CLAMPED_SPRING = { ...sheetAppearanceProps.animationConfigs, overshootClamping: true };
+
 interface ListSheetProps {
   collapsedHeight: number;
   expandedHeight: number;
@@ -53,8 +56,7 @@ export function ListSheet(props: ListSheetProps): ReactNode {
       index={isExpanded ? 1 : 0}
       snapPoints={snapPoints}
       animatedIndex={animatedIndex}
-      // The opening spring overshoots the lower stop, which would mount the rows for a moment.
-      animateOnMount={false}
+      animationConfigs={CLAMPED_SPRING}
       enableDynamicSizing={false}
       onChange={index => onExpandedChange(index === 1)}
     >
