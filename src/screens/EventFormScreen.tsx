@@ -8,7 +8,7 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactNode 
   const { id, duplicateOfId } = route.params ?? {};
   return (
     <RecordLoader id={id ?? duplicateOfId} fetchRecord={eventApi.fetchRecord}>
-      {event => <EventForm event={event} isDuplicate={!id} />}
+      {event => <EventForm event={event} isDuplicate={duplicateOfId !== undefined} />}
     </RecordLoader>
   );
 }

@@ -2,7 +2,11 @@ import { fireEvent, screen, userEvent, within } from '@testing-library/react-nat
 import { pickDateTime } from '../../../../test/adapters/datePicker';
 import { createErrorBody, createPage, getRequests, matchPath, mockApi } from '../../../../test/api';
 import { mockUpdate, saveRecord } from '../../../../test/editorArea';
-import { createEditorEvent, createListItem } from '../../../../test/factories/editorRecords';
+import {
+  createEditorEvent,
+  createEditorVenue,
+  createListItem,
+} from '../../../../test/factories/editorRecords';
 import { renderWithProviders } from '../../../../test/render';
 import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 import { EventForm } from './EventForm';
@@ -107,4 +111,13 @@ it('warns when the picked venue is not published', async () => {
   await pressButton(/History Museum/);
 
   expect(screen.getByText(/This place isn’t published/)).toBeOnTheScreen();
+});
+
+it('warns when the venue of a saved event is not published', async () => {
+  mockApi
+    .onGet(matchPath('/editor/venues/v1'))
+    .reply(200, createEditorVenue({ status: 'unpublished' }));
+  await renderForm();
+
+  expect(await screen.findByText(/This place isn’t published/)).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ interface EventFormProps {
 export function EventForm({ event, isDuplicate }: EventFormProps): ReactNode {
   const { t } = useTranslation();
   const recordForm = useRecordForm(eventDefinition, isDuplicate ? null : event, {
-    initialValues: eventDefinition.createValues(event),
+    initialValues: isDuplicate ? eventDefinition.createValues(event) : undefined,
   });
   const {
     form: { control },

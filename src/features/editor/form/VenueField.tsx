@@ -1,6 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getEditorVenueOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { EditorListItem, LocalizedText } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import { useLocalize } from '@/i18n/localize';
@@ -10,7 +12,7 @@ import { VenuePicker } from './VenuePicker';
 interface VenueFieldProps {
   value: string | null;
   onChange: (venueId: string | null) => void;
-  /** The name of the venue that the loaded record points to. */
+  /** The name of the venue that the loaded record points to, shown until that venue has loaded. */
   savedName: LocalizedText | null | undefined;
   error?: string;
   isOptional?: boolean;
@@ -28,7 +30,13 @@ export function VenueField({
   const [isOpen, setIsOpen] = useState(false);
   const [pickedVenue, setPickedVenue] = useState<EditorListItem | null>(null);
   const shownVenue = pickedVenue?.id === value ? pickedVenue : null;
-  const name = shownVenue?.title ?? savedName;
+  const { data: fetchedVenue } = useQuery({
+    ...getEditorVenueOptions({ path: { id: value ?? '' } }),
+    enabled: value !== null && !shownVenue,
+    staleTime: 0,
+  });
+  const name = shownVenue?.title ?? fetchedVenue?.name ?? savedName;
+  const status = (shownVenue ?? fetchedVenue)?.status;
 
   function pickVenue(venue: EditorListItem): void {
     setIsOpen(false);
@@ -45,7 +53,7 @@ export function VenueField({
         onClear={isOptional ? () => onChange(null) : undefined}
         error={error}
       />
-      {shownVenue && shownVenue.status !== 'published' && (
+      {status && status !== 'published' && (
         <Text variant="small" color="warning">
           {t('editor.form.venueHidden')}
         </Text>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Upload from 'lucide-react-native/icons/upload';
 import { useEffect, useMemo, useState } from 'react';
 import {
@@ -21,6 +22,7 @@ import type { EditorRecord } from '../records/recordApi';
 import type { FormDefinition, RecordValues } from './formDefinition';
 import { listErrorPaths } from './listErrorPaths';
 import { getPathLanguage } from './translations';
+import { useFormBackup, type FormBackup } from './useFormBackup';
 import { useFormImages, type FormImages } from './useFormImages';
 import { useRecordSave } from './useRecordSave';
 
@@ -38,7 +40,7 @@ export interface RecordForm<Saved, Values extends RecordValues, Input> {
 }
 
 interface RecordFormOptions<Values> {
-  /** Replaces the values that the definition derives from the record. */
+  /** Starts a new record with these values, in place of a blank form or a backup. */
   initialValues?: Values;
   /** Receives the paths of the invalid fields, to bring a hidden one into view. */
   onFieldErrors?: (paths: string[]) => void;
@@ -63,7 +65,7 @@ export function useRecordForm<
     defaultValues: (initialValues ??
       definition.createValues(initialRecord)) as DefaultValues<Values>,
   });
-  const { record, saveInput, savingStatus } = useRecordSave({
+  const { record, resetForm, saveInput, savingStatus } = useRecordSave({
     definition,
     form,
     initialRecord,
@@ -72,6 +74,12 @@ export function useRecordForm<
   const { isDirty, isSubmitted } = form.formState;
   const hasUnsavedChanges = isDirty || images.pendingCount > 0;
   useUnsavedChangesGuard(hasUnsavedChanges);
+  useFormBackup({
+    kind: definition.kind,
+    form,
+    record,
+    onRestore: initialValues ? undefined : restoreBackup,
+  });
 
   // Some rules span two fields, so after a failed save each edit validates the whole form.
   useEffect(() => {
@@ -83,6 +91,11 @@ export function useRecordForm<
       },
     });
   }, [form, isSubmitted]);
+
+  function restoreBackup(backup: FormBackup<Saved, Values>): void {
+    resetForm(backup.record, backup.values);
+    showToast(t('editor.form.restored'), { icon: RotateCcw });
+  }
 
   function showInvalidFields(paths: string[]): void {
     setLanguage(paths.map(getPathLanguage).find(Boolean) ?? language);

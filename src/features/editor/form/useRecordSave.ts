@@ -21,9 +21,11 @@ interface RecordSaveOptions<Saved, Values extends RecordValues, Input> {
   onError: (error: unknown) => void;
 }
 
-interface RecordSave<Saved, Input> {
+interface RecordSave<Saved, Values, Input> {
   /** The version that the form's values are based on. Null until a new record is saved. */
   record: Saved | null;
+  /** Shows `values` as unsaved changes to `record`. */
+  resetForm: (record: Saved | null, values: Values) => void;
   saveInput: (input: Input) => void;
   savingStatus: EventStatus | null;
 }
@@ -37,7 +39,7 @@ export function useRecordSave<
   form,
   initialRecord,
   onError,
-}: RecordSaveOptions<Saved, Values, Input>): RecordSave<Saved, Input> {
+}: RecordSaveOptions<Saved, Values, Input>): RecordSave<Saved, Values, Input> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [newRecordId] = useState(() => randomUUID());
@@ -45,13 +47,17 @@ export function useRecordSave<
   const [record, setRecord] = useState(initialRecord);
   const reportSave = useSaveReporter(kind);
 
+  function resetForm(newRecord: Saved | null, values: Values): void {
+    const savedValues = createValues(newRecord);
+    setRecord(newRecord);
+    form.reset(savedValues);
+    form.reset({ ...values, status: savedValues.status }, { keepDefaultValues: true });
+  }
+
   /** Bases the form on `newRecord` and keeps whatever was typed since `baseValues`. */
   function rebaseForm(newRecord: Saved, baseValues: Values): void {
-    const newValues = createValues(newRecord);
-    const mergedValues = normalizeValues(mergeValues(baseValues, form.getValues(), newValues));
-    setRecord(newRecord);
-    form.reset(newValues);
-    form.reset({ ...mergedValues, status: newValues.status }, { keepDefaultValues: true });
+    const mergedValues = mergeValues(baseValues, form.getValues(), createValues(newRecord));
+    resetForm(newRecord, normalizeValues(mergedValues));
   }
 
   async function offerMerge(staleRecord: Saved): Promise<void> {
@@ -84,5 +90,5 @@ export function useRecordSave<
     if (queryClient.isMutating({ mutationKey }) === 0) mutate(input);
   }
 
-  return { record, saveInput, savingStatus: isPending ? variables.status : null };
+  return { record, resetForm, saveInput, savingStatus: isPending ? variables.status : null };
 }
