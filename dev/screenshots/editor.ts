@@ -1,16 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createCsvFile } from '../../e2e/support/editorArea';
 import { createImageFile } from '../../e2e/support/factories/images';
 import { chooseFiles } from '../../e2e/support/fileChooser';
 import { getButton, getField } from '../../e2e/support/locators';
 import { scenario } from './support/scenario';
 import { findSeededId } from './support/seed';
-
-const CSV_HEADER = 'name_ru;type;region;lat;lon;примечание';
-const CSV_ROWS = [
-  'Дом ремёсел;workshop;naryn;41,43;75,99;',
-  'Музей кочевой цивилизации;museum;chuy;42,81;74,62;',
-];
 
 async function scrollToTop(page: Page, text: string): Promise<void> {
   await page
@@ -54,6 +47,12 @@ scenario('list-empty', async ({ page, app, network, t, editor }) => {
   await page.getByText(t('editor.kinds.venues.empty')).waitFor();
 });
 
+scenario('list-no-matches', async ({ page, app, t, editor }) => {
+  await app.open('/editor', { session: editor });
+  await page.getByRole('searchbox').fill('планетарий');
+  await page.getByText(t('editor.list.noMatches')).waitFor();
+});
+
 scenario('list-error', async ({ page, app, network, t, editor }) => {
   await network.failRequests(/^\/editor/);
   await app.open('/editor', { session: editor });
@@ -69,6 +68,14 @@ scenario('venue-form', async ({ page, app, t, editor }) => {
 scenario('venue-form-position', async ({ page, app, t, editor }) => {
   await app.open(await findVenueFormPath(), { session: editor });
   await scrollToTop(page, t('editor.venue.position'));
+});
+
+scenario('venue-form-upload-failed', async ({ page, app, network, t, editor }) => {
+  await network.failRequests('/media', { method: 'POST' });
+  await app.open(await findVenueFormPath(), { session: editor });
+  await chooseFiles(page, t('editor.images.add'), [createImageFile()]);
+  await page.getByText(t('errors.internal_error')).waitFor();
+  await scrollToTop(page, t('editor.fields.photos'));
 });
 
 scenario('venue-form-contacts', async ({ page, app, t, editor }) => {
@@ -111,6 +118,11 @@ scenario('unpublish-warning', async ({ page, app, t, editor }) => {
 scenario('event-form', async ({ page, app, t, editor }) => {
   await app.open(`/editor/event/${await findSeededId('events', 'Травиата')}`, { session: editor });
   await scrollToTop(page, t('editor.event.category'));
+});
+
+scenario('event-form-times', async ({ page, app, t, editor }) => {
+  await app.open(`/editor/event/${await findSeededId('events', 'Травиата')}`, { session: editor });
+  await scrollToTop(page, t('editor.event.times'));
 });
 
 scenario('event-menu', async ({ page, app, t, editor }) => {
@@ -159,29 +171,4 @@ scenario('tour-form-uploading', async ({ page, app, network, t, editor }) => {
 scenario('tour-form-empty', async ({ page, app, t, editor }) => {
   await app.open('/editor/tour', { session: editor });
   await page.getByText(t('editor.tour.emptyTitle')).waitFor();
-});
-
-scenario('spreadsheets', async ({ page, app, t, editor }) => {
-  await app.open('/editor/spreadsheets/venues', { session: editor });
-  await page.getByText(t('editor.spreadsheets.introTitle')).waitFor();
-});
-
-scenario('spreadsheets-ready', async ({ page, app, t, editor }) => {
-  await app.open('/editor/spreadsheets/venues', { session: editor });
-  await chooseFiles(page, t('editor.spreadsheets.choose'), [
-    createCsvFile([CSV_HEADER, ...CSV_ROWS]),
-  ]);
-  await page.getByText(t('editor.spreadsheets.outcomes.ready')).waitFor();
-});
-
-scenario('spreadsheets-errors', async ({ page, app, t, editor }) => {
-  const invalidRows = [
-    'Музей ?зг?н;museum;osh_region;40,77;73,30;',
-    'Цирк;цирк;bishkek;42,9;74,6;',
-  ];
-  await app.open('/editor/spreadsheets/venues', { session: editor });
-  await chooseFiles(page, t('editor.spreadsheets.choose'), [
-    createCsvFile([CSV_HEADER, ...CSV_ROWS, ...invalidRows]),
-  ]);
-  await page.getByText(t('editor.spreadsheets.outcomes.invalid')).waitFor();
 });

@@ -20,6 +20,18 @@ scenario('empty', async ({ page, app, network, t, editor }) => {
   await page.getByText(t('moderation.empty.reported')).waitFor();
 });
 
+scenario('loading', async ({ page, app, network, editor }) => {
+  await network.holdRequests(/^\/editor/);
+  await app.open('/editor/moderation', { session: editor });
+  await page.getByRole('progressbar').waitFor();
+});
+
+scenario('offline', async ({ page, app, network, t, editor }) => {
+  await network.disconnect();
+  await app.open('/editor/moderation', { session: editor });
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+});
+
 scenario('suspension', async ({ page, app, t, editor }) => {
   await app.open('/editor/moderation', { session: editor });
   await page
@@ -35,4 +47,10 @@ scenario('suspended-authors', async ({ page, app, network, t, editor, visitor })
   await network.stubResponses('/editor/users/suspended', { ...EMPTY_PAGE, items });
   await app.open('/editor/suspended-authors', { session: editor });
   await page.getByText(t('moderation.suspension.liftShort')).waitFor();
+});
+
+scenario('suspended-authors-empty', async ({ page, app, network, t, editor }) => {
+  await network.stubResponses('/editor/users/suspended', EMPTY_PAGE);
+  await app.open('/editor/suspended-authors', { session: editor });
+  await page.getByText(t('moderation.suspension.emptyTitle')).waitFor();
 });
