@@ -47,6 +47,26 @@ test('sign-out revokes the session on the server', async ({ page, app, visitor }
   expect(response.status).toBe(401);
 });
 
+test('a sign-out offline revokes the session when the connection returns', async ({
+  page,
+  app,
+  network,
+  visitor,
+}) => {
+  const fetchStatus = async () =>
+    (await createApiClient(visitor).get('/me', { validateStatus: null })).status;
+  await network.disconnect();
+  await app.open('/settings', { session: visitor });
+  await getButton(page, 'Sign out').tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+  await expect(page.getByText('You are signed out')).toBeVisible();
+  expect(await fetchStatus()).toBe(200);
+
+  await network.restore();
+
+  await expect.poll(fetchStatus).toBe(401);
+});
+
 test('a changed display name shows in Profile', async ({ page, app, visitor }) => {
   await app.open('/profile', { session: visitor });
 

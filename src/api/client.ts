@@ -9,6 +9,8 @@ import { client } from './generated/client.gen';
 declare module 'axios' {
   interface AxiosRequestConfig {
     isRepeatAfterSignIn?: boolean;
+    /** Replaces the token of the current session. */
+    sessionToken?: string;
   }
 }
 
@@ -16,7 +18,7 @@ export const axiosInstance = create({ timeout: REQUEST_TIMEOUT_MS });
 
 function prepareRequest(request: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
   assertOnline();
-  request.headers.set('Authorization', getAuthorizationHeader());
+  request.headers.set('Authorization', getAuthorizationHeader(request.sessionToken));
   return request;
 }
 

@@ -8,6 +8,7 @@ import { watchLiveUpdates } from './liveUpdates';
 import { createOfflineStorage, OfflineStorageContext } from './offlineStorage';
 import { createQueryClient } from './queries/queryClient';
 import { restoreSession, watchSession } from './sessionLifecycle';
+import { watchPendingRevocations } from './sessionRevocation';
 import { SessionUserSync } from './SessionUserSync';
 import { reportStorageFailure } from './storage/failure';
 
@@ -29,6 +30,7 @@ export function DataProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => watchConnectivity(), []);
   useEffect(() => watchForeground(), []);
+  useEffect(() => watchPendingRevocations(secureStorage), [secureStorage]);
   useEffect(() => watchLiveUpdates(queryClient), [queryClient]);
   useEffect(
     () => onlineManager.subscribe(isOnline => isOnline && storage.downloads.resumeInterrupted()),

@@ -29,7 +29,8 @@ export function updateSessionUser(user: User): void {
   if (session?.user.id === user.id) useSessionStore.setState({ session: { ...session, user } });
 }
 
-export function getAuthorizationHeader(): string | null {
-  const { session } = useSessionStore.getState();
-  return session ? `Bearer ${session.token}` : null;
+export function getAuthorizationHeader(
+  token = useSessionStore.getState().session?.token,
+): string | null {
+  return token ? `Bearer ${token}` : null;
 }

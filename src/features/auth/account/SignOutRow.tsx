@@ -1,25 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { logOutMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useAdapters } from '@/adapters/context';
 import { ListRow } from '@/components/ui/ListRow';
 import { requestConfirmation } from '@/components/ui/overlays';
 import { showToast } from '@/components/ui/toast';
-import { endSession } from '@/stores/session';
-
-/** The device signs out whether or not the server is reached, so the wait is short. */
-const LOG_OUT_TIMEOUT_MS = 3000;
+import { revokeSession } from '@/offline/sessionRevocation';
+import { endSession, useSessionStore } from '@/stores/session';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
-  const { mutate } = useMutation({
-    ...logOutMutation(),
-    onSettled: () => {
-      endSession();
-      showToast(t('auth.signOut.done'));
-    },
-  });
+  const { secureStorage } = useAdapters();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -28,7 +19,11 @@ export function SignOutRow(): ReactNode {
       message: t('auth.signOut.message'),
       confirmLabel: t('auth.signOut.action'),
     });
-    if (isConfirmed) mutate({ timeout: LOG_OUT_TIMEOUT_MS });
+    if (!isConfirmed) return;
+    const { session } = useSessionStore.getState();
+    if (session) await revokeSession(secureStorage, session.token);
+    endSession();
+    showToast(t('auth.signOut.done'));
   }
 
   return <ListRow icon={LogOut} title={t('auth.signOut.action')} onPress={confirmSignOut} />;
