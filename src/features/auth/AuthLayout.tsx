@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '@/components/forms/FormScrollView';
 import { EdgeFade } from '@/components/ui/gradients';
@@ -9,7 +10,7 @@ import { useBottomInset } from '@/components/ui/insets';
 import { Mark } from '@/components/ui/Mark';
 import { StatusBarScrim } from '@/components/ui/StatusBarScrim';
 import { Text } from '@/components/ui/Text';
-import { sizes } from '@/theme/tokens';
+import { motion, sizes } from '@/theme/tokens';
 
 const MARK_SIZE = 42;
 /** A short illustration keeps the top of its subject. */
@@ -46,10 +47,13 @@ export function AuthLayout({
   const availableHeight = useWindowDimensions().height - reservedHeight - paddingBottom;
   const minHeight = topInset + sizes.navigationBar + sizes.touchTarget;
   const height = Math.min(Math.max(availableHeight, minHeight), MAX_ILLUSTRATION_HEIGHT);
+  const heightStyle = useAnimatedStyle(() => ({
+    height: withTiming(height, { duration: motion.selectionMs }),
+  }));
   return (
     <View className="flex-1 bg-background">
       <FormScrollView className="">
-        <View style={{ height, paddingTop: topInset }}>
+        <Animated.View style={[heightStyle, { paddingTop: topInset }]}>
           <View aria-hidden className="absolute inset-0">
             <Image
               alt=""
@@ -62,7 +66,7 @@ export function AuthLayout({
           <View className="h-navigationBar flex-row items-center px-floatingMargin">
             {barButton}
           </View>
-        </View>
+        </Animated.View>
         <View className="-mt-1.5 gap-3 px-screenMargin" style={{ paddingBottom }}>
           <View
             className={clsx('flex-row items-center gap-3', isTitleCentered && 'justify-center')}

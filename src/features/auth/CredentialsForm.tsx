@@ -1,5 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showServerErrors } from '@/components/forms/showServerErrors';
@@ -17,16 +17,20 @@ import { useCredentialsForm } from './useCredentialsForm';
 
 const MODES: SignInMode[] = ['signIn', 'signUp'];
 
-export function CredentialsForm({ initialMode }: { initialMode: SignInMode }): ReactNode {
+interface CredentialsFormProps {
+  mode: SignInMode;
+  onModeChange: (mode: SignInMode) => void;
+}
+
+export function CredentialsForm({ mode, onModeChange }: CredentialsFormProps): ReactNode {
   const { t } = useTranslation();
   const requireConnection = useRequireConnection();
-  const [mode, setMode] = useState(initialMode);
   const { form, submit, isSubmitting } = useCredentialsForm(mode);
   const { openCodeScreen, isSending } = useOpenCodeScreen(error => showServerErrors(form, error));
   const isSignUp = mode === 'signUp';
 
   function changeMode(nextMode: SignInMode): void {
-    setMode(nextMode);
+    onModeChange(nextMode);
     form.clearErrors();
   }
 

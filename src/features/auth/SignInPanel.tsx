@@ -7,7 +7,7 @@ import towerImage from '../../../assets/images/burana-tower.jpg';
 import { AuthLayout, type AuthLayoutProps } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';
 
-const FORM_HEIGHT = 490;
+const FORM_HEIGHTS: Record<SignInMode, number> = { signIn: 490, signUp: 644 };
 
 interface SignInPanelProps extends Pick<AuthLayoutProps, 'barButton' | 'bottomPadding'> {
   /** Replaces the reason for signing in. */
@@ -24,18 +24,19 @@ export function SignInPanel({
 }: SignInPanelProps): ReactNode {
   const { t } = useTranslation();
   const [request] = useState(() => useSignInRequestStore.getState().request);
+  const [mode, setMode] = useState(initialMode);
   return (
     <AuthLayout
       illustration={towerImage}
       title={t('app.name')}
-      reservedHeight={FORM_HEIGHT}
+      reservedHeight={FORM_HEIGHTS[mode]}
       {...layoutProps}
     >
       <Text variant="lead" color="onSurfaceVariant">
         {lead ??
           t(`auth.reasons.${request?.reason ?? 'default'}`, { venueName: request?.venueName })}
       </Text>
-      <CredentialsForm initialMode={initialMode} />
+      <CredentialsForm mode={mode} onModeChange={setMode} />
       {footer}
     </AuthLayout>
   );
