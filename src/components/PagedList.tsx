@@ -13,6 +13,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'ListEmptyComp
   query: UseInfiniteQueryResult<unknown, unknown>;
   /** Shown when the query has loaded and `data` is empty. */
   emptyState: ReactElement;
+  /** Shown until the first page loads, for rows that `ListSkeleton` does not resemble. */
+  skeleton?: ReactElement;
   /** What a pull to refresh runs, when the screen shows more than `query`. */
   refetch?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Item>>;
@@ -22,6 +24,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'ListEmptyComp
 export function PagedList<Item>({
   query,
   emptyState,
+  skeleton = <ListSkeleton />,
   refetch = query.refetch,
   ListFooterComponent,
   ...listProps
@@ -39,7 +42,7 @@ export function PagedList<Item>({
 
   function renderPlaceholder(): ReactElement {
     if (query.data) return emptyState;
-    return query.isError ? <LoadError query={query} /> : <ListSkeleton />;
+    return query.isError ? <LoadError query={query} /> : skeleton;
   }
 
   function renderNextPageState(): ReactElement {

@@ -10,6 +10,8 @@ export interface NumberFormat {
   formatRating: (rating: number) => string;
   formatDistance: (distanceKm: number) => string;
   formatPrice: (priceKgs: number) => string;
+  /** The number of `formatBytes`, without its unit. */
+  formatMegabyteCount: (byteCount: number) => string;
   formatBytes: (byteCount: number) => string;
 }
 
@@ -39,16 +41,17 @@ export function createNumberFormat(t: TFunction): NumberFormat {
       : t('format.kilometers', { value: formatNumber(roundForDisplay(distanceKm)) });
   }
 
-  function formatBytes(byteCount: number): string {
+  function formatMegabyteCount(byteCount: number): string {
     // Anything stored shows as at least 0.1 MB, so that only an empty store reads as 0.
     const megabytes = byteCount === 0 ? 0 : Math.max(byteCount / BYTES_PER_MEGABYTE, 0.1);
-    return t('format.megabytes', { value: formatNumber(roundForDisplay(megabytes)) });
+    return formatNumber(roundForDisplay(megabytes));
   }
 
   return {
     formatNumber,
     formatDistance,
-    formatBytes,
+    formatMegabyteCount,
+    formatBytes: byteCount => t('format.megabytes', { value: formatMegabyteCount(byteCount) }),
     formatRating: rating => rating.toFixed(1).replace('.', decimalSeparator),
     formatPrice: priceKgs => t('format.price', { value: formatNumber(priceKgs) }),
   };

@@ -57,6 +57,17 @@ export function LoadingPlaceholder({
   );
 }
 
+/** The label, title and details beside a row's image. */
+export function SkeletonLines(): ReactNode {
+  return (
+    <View className="flex-1 gap-2.5">
+      <Skeleton className="h-2.5 w-1/3 rounded-full" />
+      <Skeleton className="h-4 w-5/6 rounded-full" />
+      <Skeleton className="h-2.5 w-1/2 rounded-full" />
+    </View>
+  );
+}
+
 /** The loading state of a list whose rows have an image and three lines of text. */
 export function ListSkeleton({
   rowCount = 5,
@@ -70,11 +81,7 @@ export function ListSkeleton({
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="flex-row items-center gap-3.5">
           <Skeleton className="h-20 w-20 rounded-thumbnail" />
-          <View className="flex-1 gap-2.5">
-            <Skeleton className="h-2.5 w-1/3 rounded-full" />
-            <Skeleton className="h-4 w-5/6 rounded-full" />
-            <Skeleton className="h-2.5 w-1/2 rounded-full" />
-          </View>
+          <SkeletonLines />
         </View>
       ))}
     </LoadingPlaceholder>

@@ -35,6 +35,17 @@ it('shows the storage by kind and the item count', async () => {
   expect(screen.getByText(/^104\sMB$/)).toBeOnTheScreen();
 });
 
+it('shows a total of 0.1 MB, not 0, for one small file', async () => {
+  const adapters = createMemoryAdapters();
+  adapters.fileStore.serveFile = () => 1000;
+  const { media } = createTestStorage({}, adapters.fileStore);
+  await media.fetchUri({ key: 'a', size: 'thumbnail', kind: 'venue' });
+
+  await renderWithProviders(<OfflineDataSection />, { adapters });
+
+  expect(await screen.findByText(/^0\.1 of 300\sMB$/)).toBeOnTheScreen();
+});
+
 it('removes a download after confirmation', async () => {
   const { adapters } = await renderWithStoredData();
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { BYTES_PER_MEGABYTE } from '@/i18n/numberFormat';
 import { useFormat } from '@/i18n/useFormat';
 import { STORAGE_LIMITS } from '@/offline/storage/limits';
 import type { StorageKind } from '@/offline/storage/names';
@@ -18,7 +17,7 @@ const KIND_CLASSES: Record<StorageKind, string> = {
 
 export function StorageSummary(): ReactNode {
   const { t } = useTranslation();
-  const { formatBytes, formatNumber } = useFormat();
+  const { formatBytes, formatMegabyteCount } = useFormat();
   const usage = useStorageUsage();
   if (!usage) return <Skeleton className="m-4 h-33 rounded-tile" />;
 
@@ -27,7 +26,7 @@ export function StorageSummary(): ReactNode {
     <View className="gap-3 p-4">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label" color="onSurfaceVariant">
-          <Text variant="display">{formatNumber(usage.byteCount / BYTES_PER_MEGABYTE)}</Text>{' '}
+          <Text variant="display">{formatMegabyteCount(usage.byteCount)}</Text>{' '}
           {t('offline.ofLimit', { limit: formatBytes(STORAGE_LIMITS.fileByteCount) })}
         </Text>
         <Text variant="small" color="onSurfaceMuted">

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContentText } from '@/components/ContentText';
-import { shortenLongName } from '@/components/longName';
+import { getNameVariant, shortenLongName } from '@/components/longName';
 import { MediaImage } from '@/components/MediaImage';
 import { RatingLine } from '@/components/RatingLine';
 import { VenueTypeLabel } from '@/components/TypeLabel';
@@ -28,7 +28,7 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
   const { venue, isAvailable } = favorite;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const localize = useLocalize();
+  const name = useLocalize()(venue.name).text;
   const { formatDistance } = useFormat();
   const distanceKm = useDistanceKm(venue);
   const hasLargeText = useHasLargeText();
@@ -36,7 +36,7 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
 
   function openMenu(): void {
     showMenu({
-      title: localize(venue.name).text,
+      title: name,
       actions: [{ label: removeLabel, icon: Trash, isDestructive: true, onPress: onRemove }],
     });
   }
@@ -63,7 +63,7 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
         <ContentText
           value={venue.name}
           formatText={shortenLongName}
-          variant="heading3"
+          variant={getNameVariant(shortenLongName(name))}
           color={isAvailable ? 'onSurface' : 'onSurfaceMuted'}
           numberOfLines={3}
           className="self-stretch"

@@ -11,6 +11,7 @@ import { useTabListPadding } from '@/components/ui/insets';
 import { ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/theme/tokens';
+import { FavoritesSkeleton } from './FavoritesSkeleton';
 import { SwipeableFavorite } from './SwipeableFavorite';
 import { useFavorites } from './useFavorites';
 import { useRemoveFavorite } from './useRemoveFavorite';
@@ -49,6 +50,7 @@ export function FavoriteList(): ReactNode {
             </Text>
           ) : null
         }
+        skeleton={<FavoritesSkeleton />}
         emptyState={
           <EmptyState
             icon={Heart}

@@ -7,6 +7,7 @@ import { NoReviews } from './list/NoReviews';
 import { RatingSummary } from './list/RatingSummary';
 import { ReportSheet } from './list/ReportSheet';
 import { ReviewItem } from './list/ReviewItem';
+import { ReviewsSkeleton } from './list/ReviewsSkeleton';
 import { useVenueReviews } from './queries';
 
 /** All reviews of a venue, newest first. The histogram appears once `venue` has loaded. */
@@ -21,6 +22,7 @@ export function ReviewList({ venueId, venue }: { venueId: string; venue?: Venue 
         keyExtractor={review => review.id}
         renderItem={({ item }) => <ReviewItem review={item} onReport={setReportedReview} />}
         ListHeaderComponent={venue && <RatingSummary venue={venue} />}
+        skeleton={<ReviewsSkeleton rowCount={4} />}
         emptyState={<NoReviews hasRatings={Boolean(venue?.reviewCount)} />}
         contentContainerStyle={styles.content}
       />

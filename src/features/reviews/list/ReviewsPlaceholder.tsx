@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadError } from '@/components/LoadError';
 import { Note } from '@/components/ui/Note';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useIsOffline } from '@/offline/connectivity';
+import { ReviewsSkeleton } from './ReviewsSkeleton';
 
 /** Stands in for a venue's reviews until they load. A downloaded venue has none stored. */
 export function ReviewsPlaceholder({
@@ -15,7 +15,7 @@ export function ReviewsPlaceholder({
 }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  if (!query.isError) return <ListSkeleton rowCount={2} />;
+  if (!query.isError) return <ReviewsSkeleton rowCount={2} />;
   if (isOffline) return <Note icon={WifiOff} text={t('reviews.offline')} />;
   return <LoadError isCompact query={query} />;
 }
