@@ -12,3 +12,8 @@
 * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

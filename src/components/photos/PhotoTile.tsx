@@ -71,7 +71,7 @@ export function PhotoTile({
           className="absolute inset-0 items-center justify-end gap-1 rounded-control border border-danger bg-overlay px-1 pb-3"
         >
           <Icon icon={RotateCw} color="danger" />
-          <Text variant="caption" color="danger" numberOfLines={1}>
+          <Text variant="caption" color="danger" numberOfLines={1} allowFontScaling={false}>
             {t('common.retry')}
           </Text>
         </Touchable>

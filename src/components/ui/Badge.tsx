@@ -9,7 +9,7 @@ interface BadgeProps {
   label: string;
   color?: ColorName;
   icon?: LucideIcon;
-  /** Uses a dark backing, which keeps the label readable over any image. */
+  /** Uses a dark backing that is readable over any image, and grows less so as not to cover it. */
   isOverImage?: boolean;
 }
 
@@ -20,7 +20,12 @@ export function Badge({ label, color = 'onSurface', icon, isOverImage }: BadgePr
       style={{ backgroundColor: isOverImage ? colors.overlay : getTint(color, 0.13) }}
     >
       {icon && <Icon icon={icon} size="small" color={color} />}
-      <Text variant="caption" color={color} className="shrink">
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={isOverImage ? 1.3 : 2}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

@@ -37,7 +37,13 @@ export function NavigationBar({ title, isClose, trailing }: NavigationBarProps):
     <View className="min-h-navigationBar flex-row items-center gap-2 px-floatingMargin">
       <BackButton isClose={isClose} />
       {title ? (
-        <Text role="heading" variant="heading3" numberOfLines={1} className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant="heading3"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
       ) : (

@@ -30,9 +30,11 @@ export function FormControl<Values extends FieldValues, Input, Name extends Fiel
   const viewRef = useRef<View>(null);
   const scrollToField = useScrollToField();
   useImperativeHandle(ref, () => ({ focus: () => scrollToField(viewRef.current) }));
+  // The server reports a refused item, such as `photoKeys.2`, at its index.
+  const error = [fieldState.error].flat().find(Boolean)?.message;
   return (
     <View ref={viewRef} collapsable={false}>
-      {children({ value, onChange, error: fieldState.error?.message })}
+      {children({ value, onChange, error })}
     </View>
   );
 }

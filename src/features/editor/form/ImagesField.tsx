@@ -84,7 +84,12 @@ export function ImagesField({
               />
               {index === 0 && maxCount > 1 && (
                 <View className="absolute inset-x-0 bottom-0 rounded-b-control bg-overlay py-0.5">
-                  <Text variant="caption" numberOfLines={1} className="text-center">
+                  <Text
+                    variant="caption"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.2}
+                    className="text-center"
+                  >
                     {t('editor.images.cover')}
                   </Text>
                 </View>

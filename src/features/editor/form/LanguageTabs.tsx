@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { LANGUAGES, LANGUAGE_NAMES } from '@/i18n/languages';
 import type { RecordValues } from './formDefinition';
 import { listErrorPaths } from './listErrorPaths';
@@ -28,6 +29,7 @@ export function LanguageTabs<Saved, Values extends RecordValues, Input>({
   recordForm: RecordForm<Saved, Values, Input>;
 }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const missingLanguages = useWatch({
     control,
     compute: (values: Values) => listMissingLanguages(listTexts(values)),
@@ -37,11 +39,11 @@ export function LanguageTabs<Saved, Values extends RecordValues, Input>({
   const options = LANGUAGES.map(value => {
     const completion = missingLanguages.includes(value) ? 'incomplete' : 'complete';
     const mark = invalidLanguages.includes(value) ? 'invalid' : completion;
-    const label = LANGUAGE_NAMES[value];
+    const name = LANGUAGE_NAMES[value];
     return {
       value,
-      label,
-      accessibilityLabel: `${label}: ${t(`editor.languages.${mark}`)}`,
+      label: hasLargeText ? value.toUpperCase() : name,
+      accessibilityLabel: `${name}: ${t(`editor.languages.${mark}`)}`,
       ...MARKS[mark],
     };
   });

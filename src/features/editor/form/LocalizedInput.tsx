@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Language, LocalizedText } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
+import { sizes } from '@/theme/tokens';
 
 export interface LocalizedInputProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'error'> {
   language: Language;
@@ -21,17 +22,27 @@ export function LocalizedInput({
   value,
   onChange,
   note,
+  multiline,
   ...fieldProps
 }: LocalizedInputProps): ReactNode {
   const [isHintExpanded, setIsHintExpanded] = useState(false);
   const original = language === 'ru' ? '' : value.ru.trim();
   const hint = original && `RU: ${original}`;
   const isHintInline = original.length <= MAX_INLINE_HINT_LENGTH;
+
+  function changeText(text: string): void {
+    onChange({ ...value, [language]: multiline ? text : text.replace(/\r?\n/g, ' ') });
+  }
+
+  // A text without line breaks wraps too, because official names are longer than the field.
   return (
     <View>
       <TextField
+        multiline
+        submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
+        style={!multiline && styles.oneLineHigh}
         value={value[language]}
-        onChangeText={text => onChange({ ...value, [language]: text })}
+        onChangeText={changeText}
         note={(isHintInline && hint) || note}
         {...fieldProps}
       />
@@ -53,3 +64,5 @@ export function LocalizedInput({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ oneLineHigh: { minHeight: sizes.control } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { EventStatus } from '@/api/generated/types.gen';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +18,7 @@ export function SaveBar({ status, savingStatus, onSave }: SaveBarProps): ReactNo
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const hasLargeText = useHasLargeText();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isPublic = isPublicStatus(status);
 
   function renderButton(label: string, newStatus: EventStatus, isPrimary: boolean): ReactNode {
@@ -35,6 +37,8 @@ export function SaveBar({ status, savingStatus, onSave }: SaveBarProps): ReactNo
     );
   }
 
+  // Stacked buttons above the keyboard would leave no height for the focused field.
+  if (hasLargeText && isKeyboardVisible) return null;
   return (
     <ActionBar>
       {renderButton(t('common.save'), status, isPublic)}

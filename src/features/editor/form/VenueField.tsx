@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getEditorVenueOptions } from '@/api/generated/@tanstack/react-query.gen';
-import type { EditorListItem, LocalizedText } from '@/api/generated/types.gen';
+import type { EditorListItem, EditorVenue, LocalizedText } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import { useLocalize } from '@/i18n/localize';
 import { SelectField } from './SelectField';
@@ -16,6 +16,8 @@ interface VenueFieldProps {
   savedName: LocalizedText | null | undefined;
   error?: string;
   isOptional?: boolean;
+  /** Returns why the record cannot be saved with `venue`, as soon as that venue is chosen. */
+  getVenueError?: (venue: EditorVenue) => string | undefined;
 }
 
 export function VenueField({
@@ -24,6 +26,7 @@ export function VenueField({
   savedName,
   error,
   isOptional,
+  getVenueError,
 }: VenueFieldProps): ReactNode {
   const { t } = useTranslation();
   const localize = useLocalize();
@@ -32,7 +35,7 @@ export function VenueField({
   const shownVenue = pickedVenue?.id === value ? pickedVenue : null;
   const { data: fetchedVenue } = useQuery({
     ...getEditorVenueOptions({ path: { id: value ?? '' } }),
-    enabled: value !== null && !shownVenue,
+    enabled: value !== null,
     staleTime: 0,
   });
   const name = shownVenue?.title ?? fetchedVenue?.name ?? savedName;
@@ -51,7 +54,7 @@ export function VenueField({
         text={value && name ? localize(name).text : null}
         onPress={() => setIsOpen(true)}
         onClear={isOptional ? () => onChange(null) : undefined}
-        error={error}
+        error={error ?? (fetchedVenue && getVenueError?.(fetchedVenue))}
       />
       {status && status !== 'published' && (
         <Text variant="small" color="warning">

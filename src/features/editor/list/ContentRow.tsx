@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useLocalize } from '@/i18n/localize';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
 import { contentKinds, type ContentKind } from '../records/contentKinds';
@@ -23,11 +24,22 @@ interface ContentRowProps {
   onMenuPress?: (item: EditorListItem) => void;
 }
 
+function Thumbnail({ kind, item }: Pick<ContentRowProps, 'kind' | 'item'>): ReactNode {
+  return item.coverKey ? (
+    <MediaImage mediaKey={item.coverKey} size="thumbnail" className="h-18 w-18 rounded-control" />
+  ) : (
+    <View className="h-18 w-18 items-center justify-center rounded-control bg-surfaceRaised">
+      <Icon icon={contentKinds[kind].icon} size="large" color="onSurfaceMuted" />
+    </View>
+  );
+}
+
 export function ContentRow({ kind, item, onPress, onMenuPress }: ContentRowProps): ReactNode {
   const { t } = useTranslation();
   const localize = useLocalize();
   const { formatTimeAgo } = useFormat();
   const formatStartTime = useStartTimeFormat();
+  const hasLargeText = useHasLargeText();
   const title = localize(item.title).text;
   const details = item.startsAt
     ? joinDetails(
@@ -47,17 +59,7 @@ export function ContentRow({ kind, item, onPress, onMenuPress }: ContentRowProps
         onPress={() => onPress(item)}
         className="flex-1 flex-row items-center gap-3.5 py-3"
       >
-        {item.coverKey ? (
-          <MediaImage
-            mediaKey={item.coverKey}
-            size="thumbnail"
-            className="h-18 w-18 rounded-control"
-          />
-        ) : (
-          <View className="h-18 w-18 items-center justify-center rounded-control bg-surfaceRaised">
-            <Icon icon={contentKinds[kind].icon} size="large" color="onSurfaceMuted" />
-          </View>
-        )}
+        {!hasLargeText && <Thumbnail kind={kind} item={item} />}
         <View className="flex-1 gap-0.5">
           <Text variant={getNameVariant(title)} numberOfLines={3}>
             {title}

@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createErrorBody, matchPath, mockApi } from '../../../../test/api';
 import { mockUpdate, saveRecord } from '../../../../test/editorArea';
-import { createEditorTour, createNamedScene } from '../../../../test/factories/editorRecords';
+import {
+  createEditorTour,
+  createEditorVenue,
+  createNamedScene,
+} from '../../../../test/factories/editorRecords';
+import { createText } from '../../../../test/factories/venues';
 import { renderWithProviders } from '../../../../test/render';
 import { pressButton } from '../../../../test/userActions';
 import { TourForm } from './TourForm';
@@ -76,6 +81,18 @@ it('refuses to publish without a scene', async () => {
   await pressButton('Publish');
 
   expect(await screen.findByText('Publishing needs at least one scene')).toBeOnTheScreen();
+});
+
+it.each([
+  ['another tour', 't2', 1],
+  ['this tour', 't1', 0],
+])('checks a venue that has %s before any save', async (_case, tourId, expectedErrorCount) => {
+  const venue = createEditorVenue({ tourId, name: createText('Opera') });
+  mockApi.onGet(matchPath('/editor/venues/v1')).reply(200, venue);
+  await renderForm();
+  await screen.findByRole('button', { name: 'Place: Opera' });
+
+  expect(screen.queryAllByText('This place already has a tour')).toHaveLength(expectedErrorCount);
 });
 
 describe('after another editor replaced the second scene', () => {

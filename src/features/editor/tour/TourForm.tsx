@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import type { EditorTour } from '@/api/generated/types.gen';
+import { useTranslation } from 'react-i18next';
+import type { EditorTour, EditorVenue } from '@/api/generated/types.gen';
 import { FormControl } from '../form/FormControl';
 import { FormLayout } from '../form/FormLayout';
 import { useRecordForm } from '../form/useRecordForm';
@@ -8,6 +9,7 @@ import { ScenesField } from './ScenesField';
 import { tourDefinition } from './tourDefinition';
 
 export function TourForm({ tour }: { tour: EditorTour | null }): ReactNode {
+  const { t } = useTranslation();
   const [selectedSceneId, setSelectedSceneId] = useState<string | null>(null);
   const recordForm = useRecordForm(tourDefinition, tour, { onFieldErrors: selectInvalidScene });
   const {
@@ -22,10 +24,16 @@ export function TourForm({ tour }: { tour: EditorTour | null }): ReactNode {
     if (scene) setSelectedSceneId(scene.id);
   }
 
+  function getVenueError({ tourId }: EditorVenue): string | undefined {
+    return tourId && tourId !== record?.id ? t('errors.tour_exists') : undefined;
+  }
+
   // A new tour starts with its venue. An existing one opens on its scenes.
   const venueField = (
     <FormControl control={control} name="venueId">
-      {field => <VenueField {...field} savedName={record?.venueName} />}
+      {field => (
+        <VenueField {...field} savedName={record?.venueName} getVenueError={getVenueError} />
+      )}
     </FormControl>
   );
 

@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VenueType } from '@/api/generated/types.gen';
 import { Field } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { BISHKEK, isNearKyrgyzstan } from '@/geo/kyrgyzstan';
 import {
   convertToCoordinateText,
@@ -22,6 +24,7 @@ interface PositionFieldProps {
 
 export function PositionField({ value, onChange, type, error }: PositionFieldProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const coordinates = parseCoordinates(value);
   return (
     <Field label={t('editor.venue.position')} error={error}>
@@ -30,9 +33,9 @@ export function PositionField({ value, onChange, type, error }: PositionFieldPro
         type={type}
         onPinChange={pin => onChange(convertToCoordinateText(pin))}
       />
-      <View className="mt-1.5 flex-row gap-2">
+      <View className={clsx('mt-1.5 gap-2', !hasLargeText && 'flex-row')}>
         {(['lat', 'lon'] as const).map(axis => (
-          <View key={axis} className="flex-1">
+          <View key={axis} className={clsx(!hasLargeText && 'flex-1')}>
             <TextField
               label={t(`editor.venue.${axis}`)}
               placeholder={String(BISHKEK[axis])}

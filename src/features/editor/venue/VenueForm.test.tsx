@@ -80,6 +80,20 @@ it('fills the coordinate fields from the pin', async () => {
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('72.5');
 });
 
+it('joins the lines of a pasted name', async () => {
+  await renderForm();
+  await fillField('Name', 'Музей\r\nистории');
+
+  expect(await saveRecord(PATH)).toMatchObject({ name: { ru: 'Музей истории' } });
+});
+
+it('keeps the line breaks of a description', async () => {
+  await renderForm();
+  await fillField('Description', 'Зал 1\nЗал 2');
+
+  expect(await saveRecord(PATH)).toMatchObject({ description: { ru: 'Зал 1\nЗал 2' } });
+});
+
 it('sends one alias for each line', async () => {
   await renderForm();
   await fillField('Other names for search', ' Музей Ленина \n\nГИМ');
@@ -122,6 +136,15 @@ describe('photos', () => {
     await screen.findByRole('button', { name: 'Photo 3 of 3' });
 
     expect(await saveRecord(PATH)).toMatchObject({ photoKeys: ['a', 'b', 'c'] });
+  });
+
+  it('show the error of one that the server no longer has', async () => {
+    await renderForm({ photoKeys: ['a', 'b'] });
+    const fields = [{ field: 'photoKeys.1', code: 'not_found' as const }];
+    mockApi.onPut(matchPath(PATH)).reply(422, createErrorBody('invalid_input', { fields }));
+    await pressButton('Save');
+
+    expect(await screen.findByText('Not found. Choose it again.')).toBeOnTheScreen();
   });
 
   it('block saving while an upload has failed', async () => {
