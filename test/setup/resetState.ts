@@ -1,3 +1,4 @@
+import './unmount';
 import '@/i18n/setup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
