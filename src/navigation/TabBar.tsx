@@ -18,7 +18,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { motion, sizes } from '@/theme/tokens';
 import type { TabParamList } from './types';
 
-const FADE_HEIGHT = 104;
+/** From the bar's middle to just above it. Below that, the background is opaque. */
+const FADE_HEIGHT = 52;
 const TAB_TRANSITION = LinearTransition.duration(motion.selectionMs);
 
 const TABS = {
@@ -75,7 +76,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       className={isScreenNarrow ? 'px-3' : 'px-floatingMargin'}
       style={[styles.container, { paddingBottom }]}
     >
-      <EdgeFade edge="bottom" height={FADE_HEIGHT} />
+      <View style={styles.backdrop}>
+        <View style={{ height: FADE_HEIGHT }}>
+          <EdgeFade edge="bottom" height="100%" />
+        </View>
+        <View className="bg-background" style={{ height: paddingBottom + sizes.tabBar / 2 }} />
+      </View>
       <View
         role="tablist"
         className="h-tabBar flex-row items-center justify-between rounded-full border border-border bg-surfaceRaised px-2"
@@ -95,4 +101,5 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

@@ -11,9 +11,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme/tokens';
 import { EdgeFade } from '../ui/gradients';
 import { useBottomInset } from '../ui/insets';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { HeroBar } from './HeroBar';
 
-const MAX_HERO_SHARE = 0.54;
+/** Of the window's height. In large text, the title needs more of the first screen. */
+const MAX_HERO_SHARES = { regularText: 0.54, largeText: 0.34 };
 const BAR_FADE_DISTANCE = 56;
 const BOTTOM_FADE_HEIGHT = 120;
 /** The content starts inside the hero's lower fade. */
@@ -44,7 +46,8 @@ export function HeroScreen({
 }: HeroScreenProps): ReactNode {
   const barHeight = useSafeAreaInsets().top + sizes.navigationBar;
   const bottomInset = useBottomInset();
-  const height = Math.min(heroHeight, useWindowDimensions().height * MAX_HERO_SHARE);
+  const maxShare = MAX_HERO_SHARES[useHasLargeText() ? 'largeText' : 'regularText'];
+  const height = Math.min(heroHeight, useWindowDimensions().height * maxShare);
   const collapseOffset = height - barHeight;
 
   const scrollOffset = useSharedValue(0);

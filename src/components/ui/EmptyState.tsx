@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { OrnamentRing } from './ornaments';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 const SHORT_SCREEN_HEIGHT = 720;
 const COMPACT_RING_SIZE = 140;
@@ -29,13 +30,25 @@ export function EmptyState({
   className,
 }: EmptyStateProps): ReactNode {
   const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  // The ornament would push the message and its action off the screen.
+  const hasLargeText = useHasLargeText();
   return (
-    <View className={clsx('items-center justify-center gap-2 px-screenMargin py-6', className)}>
-      <OrnamentRing
-        icon={icon}
-        size={isCompact || isScreenShort ? COMPACT_RING_SIZE : REGULAR_RING_SIZE}
-      />
-      <Text role="heading" variant="heading2" className="mt-2 text-center">
+    <View
+      className={clsx(
+        'items-center justify-center gap-2 py-6',
+        hasLargeText ? 'px-2' : 'px-screenMargin',
+        className,
+      )}
+    >
+      {!hasLargeText && (
+        <View className="mb-2">
+          <OrnamentRing
+            icon={icon}
+            size={isCompact || isScreenShort ? COMPACT_RING_SIZE : REGULAR_RING_SIZE}
+          />
+        </View>
+      )}
+      <Text role="heading" variant="heading2" className="text-center">
         {title}
       </Text>
       {message ? (

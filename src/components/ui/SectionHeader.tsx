@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SectionHeaderProps {
   title: string;
@@ -12,9 +13,14 @@ interface SectionHeaderProps {
 
 /** A serif title above a block of content. */
 export function SectionHeader({ title, trailing, className }: SectionHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View
-      className={clsx('min-h-touchTarget flex-row items-center justify-between gap-3', className)}
+      className={clsx(
+        'min-h-touchTarget flex-row items-center justify-between gap-x-3',
+        hasLargeText && 'flex-wrap',
+        className,
+      )}
     >
       <Text role="heading" variant="heading2" className="shrink">
         {title}

@@ -11,12 +11,15 @@ export interface TextProps extends NativeTextProps {
 
 const variantStyles = StyleSheet.create(typography);
 
-/** Titles grow less than body text, so that one long word still fits the screen's width. */
+/** Larger type grows less than body text, so that one long word still fits the screen's width. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   numeral: 1.2,
   display: 1.2,
   heading1: 1.4,
   heading2: 1.6,
+  heading3: 1.75,
+  lead: 1.65,
+  article: 1.75,
 };
 
 export function Text({
