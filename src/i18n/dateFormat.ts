@@ -18,11 +18,13 @@ export interface DateFormat {
 }
 
 export function createDateFormat(t: TFunction): DateFormat {
+  const names = t('format', { returnObjects: true });
+
   function getName(
     list: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays',
     index: number,
   ): string {
-    return t(`format.${list}`, { returnObjects: true })[index] ?? '';
+    return names[list][index] ?? '';
   }
 
   function formatDay(day: Day, today: Day = day): string {

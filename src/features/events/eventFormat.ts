@@ -1,9 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EventSummary } from '@/api/generated/types.gen';
 import { getBishkekDay, getBishkekTime, shiftDay, type Day } from '@/i18n/bishkekTime';
+import { createFormatHook } from '@/i18n/createFormatHook';
 import { createDateFormat } from '@/i18n/dateFormat';
 import { createNumberFormat } from '@/i18n/numberFormat';
 import { joinDetails } from '@/i18n/useFormat';
@@ -71,7 +70,4 @@ export function createEventFormat(t: TFunction): EventFormat {
   };
 }
 
-export function useEventFormat(): EventFormat {
-  const { t } = useTranslation();
-  return useMemo(() => createEventFormat(t), [t]);
-}
+export const useEventFormat = createFormatHook(createEventFormat);
