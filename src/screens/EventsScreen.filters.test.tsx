@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDatePicker, pickDateTime } from '../../test/adapters/datePicker';
+import { matchPath, mockApi } from '../../test/api';
 import { installFakeClock } from '../../test/clock';
 import {
   getLastEventQuery,
@@ -62,6 +63,26 @@ it('removes the header of a day whose events are all paid', async () => {
 
   expect(await screen.findByRole('heading', { name: /^Sunday/ })).toBeOnTheScreen();
   expect(screen.queryByText(/Saturday/, { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps the previous events under a loading indicator until the filtered ones arrive', async () => {
+  await renderEvents();
+  mockApi.onGet(matchPath('/events')).reply(() => new Promise(() => {}));
+
+  await toggleChip('Free only');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.getByText('Swan Lake')).toBeOnTheScreen();
+});
+
+it('shows an error instead of the previous events when the filtered ones fail', async () => {
+  await renderEvents();
+  mockApi.onGet(matchPath('/events')).reply(500);
+
+  await toggleChip('Free only');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByText('Swan Lake', { includeHiddenElements: true })).toBeNull();
 });
 
 it('has no sticky header over an empty result', async () => {

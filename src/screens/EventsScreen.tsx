@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
@@ -18,9 +18,12 @@ export function EventsScreen(): ReactNode {
   const now = useNow();
   const today = getBishkekDay(now);
   const filters = useEventFilters(today);
+  // The tapped chip is drawn first, and the list follows in a background render.
+  const feedFilters = useDeferredValue(filters);
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = useRequireConnection()(() => setIsSheetOpen(true));
+  const showSheet = useCallback(() => setIsSheetOpen(true), []);
+  const openSheet = useRequireConnection()(showSheet);
   if (isOffline && isSheetOpen) setIsSheetOpen(false);
 
   return (
@@ -37,13 +40,7 @@ export function EventsScreen(): ReactNode {
         }
       />
       <FilterChips filters={filters} today={today} onOpenSheet={openSheet} />
-      {/* New filters start a new list, without the previous rows or scroll position. */}
-      <EventFeed
-        key={JSON.stringify(filters)}
-        filters={filters}
-        now={now}
-        onChangeDates={openSheet}
-      />
+      <EventFeed filters={feedFilters} now={now} onChangeDates={showSheet} />
       <FilterSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -88,7 +88,7 @@ export function EventCarousel({
       data={events}
       keyExtractor={event => event.id}
       renderItem={({ item }) => <EventCard event={item} width={width} {...cardProps} />}
-      initialNumToRender={3}
+      initialNumToRender={2}
       windowSize={5}
       onEndReached={onEndReached}
       onEndReachedThreshold={3}

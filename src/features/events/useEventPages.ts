@@ -9,7 +9,7 @@ import { cursorPaging, flattenPages } from '@/api/paging';
 
 export type EventPages = UseInfiniteQueryResult<EventSummary[], unknown>;
 
-/** Keeps the previous events while `query` changes. Remount the caller to discard them. */
+/** Keeps the previous events while `query` changes. */
 export function useEventPages(query: ListEventsData['query']): EventPages {
   return useInfiniteQuery({
     ...listEventsInfiniteOptions({ query }),

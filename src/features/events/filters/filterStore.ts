@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { Day } from '@/i18n/bishkekTime';
 import { useIsOffline } from '@/offline/connectivity';
@@ -19,5 +20,8 @@ export function useEventFilters(today: Day): EventFilters {
   const filters = useFilterStore();
   const isOffline = useIsOffline();
   const isLocationGranted = useLocationStore(state => state.permission === 'granted');
-  return getEffectiveFilters(filters, { today, isOffline, isLocationGranted });
+  return useMemo(
+    () => getEffectiveFilters(filters, { today, isOffline, isLocationGranted }),
+    [filters, today, isOffline, isLocationGranted],
+  );
 }

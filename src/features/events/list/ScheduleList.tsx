@@ -1,5 +1,5 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList } from '@/components/PagedList';
@@ -23,6 +23,8 @@ interface ScheduleListProps {
   scheduledPages: EventPages;
   ongoingPages: EventPages;
   refetch?: () => Promise<unknown>;
+  /** A new value scrolls the days and the "On now" row back to their start. */
+  scrollResetKey?: string;
   notes?: ReactNode;
   emptyState: ReactElement;
   footer?: ReactElement;
@@ -36,6 +38,7 @@ export function ScheduleList({
   scheduledPages,
   ongoingPages,
   refetch,
+  scrollResetKey,
   notes,
   emptyState,
   footer,
@@ -46,6 +49,11 @@ export function ScheduleList({
   const hasLargeText = useHasLargeText();
   const dayIndices = rows.flatMap((row, index) => (row.type === 'day' ? [index] : []));
   const isEmpty = rows.length === 0 && ongoingEvents.length === 0;
+
+  const listRef = useRef<FlashListRef<ScheduleRow>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function loadOngoingPage(): void {
     if (ongoingPages.hasNextPage) void ongoingPages.fetchNextPage({ cancelRefetch: false });
@@ -69,6 +77,7 @@ export function ScheduleList({
 
   return (
     <PagedList
+      ref={listRef}
       query={scheduledPages}
       refetch={refetch}
       data={rows}
@@ -88,7 +97,12 @@ export function ScheduleList({
           {ongoingEvents.length > 0 && (
             <View className="-mx-screenMargin pb-1">
               <SectionHeader title={t('events.onNow')} className="px-screenMargin" />
-              <EventCarousel events={ongoingEvents} today={today} onEndReached={loadOngoingPage} />
+              <EventCarousel
+                key={scrollResetKey}
+                events={ongoingEvents}
+                today={today}
+                onEndReached={loadOngoingPage}
+              />
             </View>
           )}
         </View>

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { invalidateOperations } from '@/api/invalidation';
 import { getBishkekDay } from '@/i18n/bishkekTime';
 import { resolveDayRange } from '../filters/dayRange';
@@ -15,6 +15,8 @@ interface EventFeedState {
   scheduledPages: EventPages;
   ongoingPages: EventPages;
   schedule: Schedule;
+  /** The filters that `schedule` reflects. They lag until the new events have loaded. */
+  loadedFilters: EventFilters;
   isLoading: boolean;
   refetchEvents: () => Promise<void>;
 }
@@ -47,10 +49,16 @@ export function useEventFeed(filters: EventFilters, now: Date): EventFeedState {
   const firstDay = resolveDayRange(filters.dates, today).startDay;
   const { data: scheduledEvents, hasNextPage } = scheduledPages;
   const ongoingEvents = ongoingPages.data;
-  const schedule = useMemo(() => {
+  const latestResult = useMemo(() => {
     const events = isLoading ? [] : [...(ongoingEvents ?? []), ...(scheduledEvents ?? [])];
-    return createSchedule(events, { firstDay, now, hasNextPage });
-  }, [isLoading, ongoingEvents, scheduledEvents, firstDay, now, hasNextPage]);
+    const schedule = createSchedule(events, { firstDay, now, hasNextPage });
+    return { schedule, loadedFilters: filters };
+  }, [isLoading, ongoingEvents, scheduledEvents, firstDay, now, hasNextPage, filters]);
 
-  return { scheduledPages, ongoingPages, schedule, isLoading, refetchEvents };
+  const [previousResult, setPreviousResult] = useState(latestResult);
+  const isReloading = scheduledPages.isPlaceholderData || ongoingPages.isPlaceholderData;
+  if (!isReloading && previousResult !== latestResult) setPreviousResult(latestResult);
+  const result = isReloading ? previousResult : latestResult;
+
+  return { ...result, scheduledPages, ongoingPages, isLoading, refetchEvents };
 }
