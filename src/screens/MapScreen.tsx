@@ -66,7 +66,13 @@ export function MapScreen(): ReactNode {
           onHeightChange={layout.setCardHeight}
         />
       ) : (
-        <VenueSheet results={results} panel={panel} layout={layout} onVenuePress={openVenue} />
+        <VenueSheet
+          results={results}
+          panel={panel}
+          layout={layout}
+          isFocused={isFocused}
+          onVenuePress={openVenue}
+        />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { HeroScreen } from '@/components/hero/HeroScreen';
 import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
@@ -12,7 +13,6 @@ import { VenueEvents } from '@/features/events/venue/VenueEvents';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
 import { VenueReviews } from '@/features/reviews/VenueReviews';
 import { WriteReviewButton } from '@/features/reviews/WriteReviewButton';
-import { AfterFirstFrame } from '@/features/venues/AfterFirstFrame';
 import { useVenue } from '@/features/venues/useVenue';
 import { VenueActions } from '@/features/venues/VenueActions';
 import { VenueDetails } from '@/features/venues/VenueDetails';

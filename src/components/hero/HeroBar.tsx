@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/theme/tokens';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { BackButton } from '../ui/NavigationBar';
 import { Text } from '../ui/Text';
 
@@ -20,13 +21,15 @@ export function HeroBar({ title, actions, collapsedStyle }: HeroBarProps): React
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, collapsedStyle]} />
       <View className="h-navigationBar flex-row items-center gap-2 px-floatingMargin">
         <BackButton variant="overlay" />
-        {/* The content repeats the title as a heading. */}
-        <Animated.View aria-hidden style={[styles.title, collapsedStyle]}>
-          <Text variant="heading3" numberOfLines={1} className="text-center">
-            {title}
-          </Text>
-        </Animated.View>
-        <View className="min-w-touchTarget flex-row gap-2">{actions}</View>
+        <AfterFirstFrame>
+          {/* The content repeats the title as a heading. */}
+          <Animated.View aria-hidden style={[styles.title, collapsedStyle]}>
+            <Text variant="heading3" numberOfLines={1} className="text-center">
+              {title}
+            </Text>
+          </Animated.View>
+          <View className="min-w-touchTarget flex-row gap-2">{actions}</View>
+        </AfterFirstFrame>
       </View>
     </View>
   );

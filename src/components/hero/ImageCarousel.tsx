@@ -1,11 +1,13 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { StorageKind } from '@/offline/storage/names';
 import { ImagePlaceholder } from '../ImagePlaceholder';
 import { MediaImage } from '../MediaImage';
 import { PhotoViewer } from '../photoViewer/PhotoViewer';
+
+const SCROLL_THROTTLE_MS = 16;
 
 function PageDots({ pageCount, pageIndex }: { pageCount: number; pageIndex: number }): ReactNode {
   return (
@@ -35,34 +37,35 @@ interface ImageCarouselProps {
 export function ImageCarousel({ imageKeys, kind }: ImageCarouselProps): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const [height, setHeight] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
   if (imageKeys.length === 0) return <ImagePlaceholder />;
   return (
     <>
-      <FlatList
+      <ScrollView
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        data={imageKeys}
-        initialNumToRender={1}
-        windowSize={3}
-        getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
-        renderItem={({ item, index }) => (
+      >
+        {imageKeys.map((imageKey, index) => (
           <Pressable
+            key={index}
             role="button"
             aria-label={t('photo.position', { position: index + 1, total: imageKeys.length })}
             onPress={() => setViewerIndex(index)}
-            style={{ width, height }}
+            className="h-full"
+            style={{ width }}
           >
-            <MediaImage mediaKey={item} size="preview" kind={kind} className="flex-1" />
+            {/* Only the visible image and its neighbors are downloaded. */}
+            {Math.abs(index - pageIndex) <= 1 && (
+              <MediaImage mediaKey={imageKey} size="preview" kind={kind} className="flex-1" />
+            )}
           </Pressable>
-        )}
-      />
+        ))}
+      </ScrollView>
       {imageKeys.length > 1 && <PageDots pageCount={imageKeys.length} pageIndex={pageIndex} />}
       {viewerIndex !== null && (
         <PhotoViewer

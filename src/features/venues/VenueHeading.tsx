@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { ContentText } from '@/components/ContentText';
 import { getTitleVariant } from '@/components/hero/titleVariant';
 import { VenueTypeLabel } from '@/components/TypeLabel';
@@ -11,10 +12,9 @@ import { useDistanceKm } from '@/components/useDistanceKm';
 import { useLocalize } from '@/i18n/localize';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
 
-export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
+function RatingSummary({ venue }: { venue: VenueSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatRating } = useFormat();
-  const name = useLocalize()(venue.name).text;
   const distanceKm = useDistanceKm(venue);
   const isRated = venue.reviewCount > 0;
   const details = joinDetails(
@@ -23,21 +23,31 @@ export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
   );
 
   return (
+    <View className="flex-row items-center gap-2">
+      {isRated && <Stars rating={venue.ratingAvg} />}
+      <Text color="onSurfaceVariant" className="shrink">
+        {isRated ? (
+          <>
+            <Text variant="label">{formatRating(venue.ratingAvg)}</Text> · {details}
+          </>
+        ) : (
+          details
+        )}
+      </Text>
+    </View>
+  );
+}
+
+export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
+  const { t } = useTranslation();
+  const name = useLocalize()(venue.name).text;
+  return (
     <View className="gap-1.5 px-screenMargin">
       <VenueTypeLabel type={venue.type} detail={t(`regions.${venue.region}`)} />
       <ContentText role="heading" value={venue.name} variant={getTitleVariant(name)} />
-      <View className="flex-row items-center gap-2">
-        {isRated && <Stars rating={venue.ratingAvg} />}
-        <Text color="onSurfaceVariant" className="shrink">
-          {isRated ? (
-            <>
-              <Text variant="label">{formatRating(venue.ratingAvg)}</Text> · {details}
-            </>
-          ) : (
-            details
-          )}
-        </Text>
-      </View>
+      <AfterFirstFrame>
+        <RatingSummary venue={venue} />
+      </AfterFirstFrame>
     </View>
   );
 }

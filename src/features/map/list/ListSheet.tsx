@@ -1,5 +1,4 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -23,6 +22,7 @@ interface ListSheetProps {
   collapsedHeight: number;
   expandedHeight: number;
   isExpanded: boolean;
+  isFocused: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   header: ReactNode;
   /** Mounted only above the lower stop, so that a collapsed list renders and downloads nothing. */
@@ -30,14 +30,13 @@ interface ListSheetProps {
 }
 
 export function ListSheet(props: ListSheetProps): ReactNode {
-  const { collapsedHeight, expandedHeight, isExpanded, onExpandedChange } = props;
+  const { collapsedHeight, expandedHeight, isExpanded, isFocused, onExpandedChange } = props;
   const snapPoints = useMemo(
     () => [collapsedHeight, expandedHeight],
     [collapsedHeight, expandedHeight],
   );
   const animatedIndex = useSharedValue(0);
   const [isRaised, setIsRaised] = useState(false);
-  const isFocused = useIsFocused();
 
   useAnimatedReaction(
     () => animatedIndex.get() > 0.01,

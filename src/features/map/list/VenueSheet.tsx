@@ -14,11 +14,18 @@ interface VenueSheetProps {
   results: VenueResults;
   panel: MapPanel;
   layout: MapLayout;
+  isFocused: boolean;
   onVenuePress: (venue: VenueSummary) => void;
 }
 
 /** Lists the venues on the map, the search results, or the venues at one position. */
-export function VenueSheet({ results, panel, layout, onVenuePress }: VenueSheetProps): ReactNode {
+export function VenueSheet({
+  results,
+  panel,
+  layout,
+  isFocused,
+  onVenuePress,
+}: VenueSheetProps): ReactNode {
   const { t } = useTranslation();
   const hasFix = useCoordinates() !== null;
   const venues = panel.groupVenues ?? results.venues;
@@ -44,6 +51,7 @@ export function VenueSheet({ results, panel, layout, onVenuePress }: VenueSheetP
         panel.isSearching || hasMessage ? layout.fullSheetHeight : layout.listSheetHeight
       }
       isExpanded={panel.isListOpen}
+      isFocused={isFocused}
       onExpandedChange={setExpanded}
       header={
         <ListHeader
