@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,7 +37,12 @@ export const VenueRow = memo(function VenueRow({
         />
       )}
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center justify-between gap-2">
+        <View
+          className={clsx(
+            'flex-row items-center justify-between gap-x-2',
+            hasLargeText && 'flex-wrap',
+          )}
+        >
           <VenueTypeLabel type={venue.type} />
           <Text variant="small" color="onSurfaceVariant">
             {distanceKm === null ? t(`shortRegions.${venue.region}`) : formatDistance(distanceKm)}
@@ -46,7 +52,7 @@ export const VenueRow = memo(function VenueRow({
           value={venue.name}
           formatText={shortenLongName}
           variant="heading3"
-          numberOfLines={3}
+          numberOfLines={hasLargeText ? 5 : 3}
         />
         <RatingLine venue={venue} details={[venue.hasTour && t('common.tour')]} />
       </View>

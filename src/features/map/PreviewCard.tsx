@@ -1,3 +1,4 @@
+import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { ContentText } from '@/components/ContentText';
 import { RouteButton } from '@/components/links/RouteButton';
+import { showRouteMenu } from '@/components/links/showRouteMenu';
 import { shortenLongName } from '@/components/longName';
 import { MediaImage } from '@/components/MediaImage';
 import { RatingLine } from '@/components/RatingLine';
@@ -39,7 +41,6 @@ export function PreviewCard({
   const { formatDistance } = useFormat();
   const distanceKm = useDistanceKm(venue);
   const bottom = useTabBarInset();
-  const buttonClassName = hasLargeText ? 'grow' : 'flex-1';
   return (
     <Animated.View
       entering={ENTERING}
@@ -76,19 +77,23 @@ export function PreviewCard({
             />
           </View>
         </Touchable>
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row items-center gap-2">
           <Button
             isCompact
             label={t('map.details')}
             onPress={() => onOpen(venue)}
-            className={buttonClassName}
+            className="flex-1"
           />
-          <RouteButton
-            isCompact
-            variant="secondary"
-            destination={venue}
-            className={buttonClassName}
-          />
+          {/* A second row of buttons would leave no map above the card. */}
+          {hasLargeText ? (
+            <IconButton
+              icon={Navigation}
+              label={t('route.action')}
+              onPress={() => showRouteMenu(venue)}
+            />
+          ) : (
+            <RouteButton isCompact variant="secondary" destination={venue} className="flex-1" />
+          )}
         </View>
         <IconButton
           variant="plain"

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { MapPadding } from '@/adapters/map';
 import { useTabBarInset } from '@/components/ui/insets';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Size } from '@/geo/camera';
 import { SHEET_PEEK_HEIGHT } from './list/ListSheet';
 
@@ -37,6 +38,7 @@ function useMeasuredHeight(estimatedHeight: number): [number, (height: number) =
 export function useMapLayout(hasCard: boolean): MapLayout {
   const { width, height: windowHeight } = useWindowDimensions();
   const tabBarInset = useTabBarInset();
+  const hasLargeText = useHasLargeText();
   // The offline banner makes the screen shorter than the window.
   const [height, setScreenHeight] = useMeasuredHeight(windowHeight);
   const [top, setControlsHeight] = useMeasuredHeight(ESTIMATED_CONTROLS_HEIGHT);
@@ -49,7 +51,7 @@ export function useMapLayout(hasCard: boolean): MapLayout {
     padding: { top, bottom },
     visibleSize: { width, height: height - top - bottom },
     collapsedSheetHeight,
-    listSheetHeight: height * LIST_SHEET_SHARE,
+    listSheetHeight: hasLargeText ? height - top : height * LIST_SHEET_SHARE,
     fullSheetHeight: height - top,
     setScreenHeight,
     setControlsHeight,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { getBishkekDay, getBishkekTime, type Day } from '@/i18n/bishkekTime';
 import { capitalizeText } from '@/i18n/capitalizeText';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
@@ -30,6 +31,7 @@ function DateTile({ day }: { day: Day }): ReactNode {
 
 export function DateRow({ event, now }: { event: EventSpan; now: Date }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDay, formatDayRange, formatWeekday } = useFormat();
   const { formatDuration, formatRelativeDay } = useEventFormat();
   const today = getBishkekDay(now);
@@ -51,7 +53,7 @@ export function DateRow({ event, now }: { event: EventSpan; now: Date }): ReactN
         ),
       };
   return (
-    <ListRow leading={<DateTile day={firstDay} />} {...texts}>
+    <ListRow leading={!hasLargeText && <DateTile day={firstDay} />} {...texts}>
       <TimeZoneNote now={now} />
     </ListRow>
   );

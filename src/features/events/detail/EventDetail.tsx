@@ -6,6 +6,7 @@ import { RouteButton } from '@/components/links/RouteButton';
 import { ShareButton } from '@/components/links/ShareButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Group } from '@/components/ui/Group';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useNow } from '@/components/useNow';
 import { getBishkekDay, getBishkekTime } from '@/i18n/bishkekTime';
 import { useLocalize } from '@/i18n/localize';
@@ -28,6 +29,7 @@ interface EventDetailProps {
 
 export function EventDetail({ event, description }: EventDetailProps): ReactNode {
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const localize = useLocalize();
   const { formatDayRange } = useFormat();
   const title = localize(event.title).text;
@@ -39,6 +41,8 @@ export function EventDetail({ event, description }: EventDetailProps): ReactNode
     getBishkekTime(event.startsAt),
     localize(event.venue.name).text,
   );
+  // In large text, two pinned buttons would cover a quarter of the screen.
+  const calendarButton = canAttend && <AddToCalendarButton event={event} />;
 
   return (
     <HeroScreen
@@ -54,7 +58,7 @@ export function EventDetail({ event, description }: EventDetailProps): ReactNode
       actions={<ShareButton text={shareText} path={`events/${event.id}`} />}
       footer={
         <ActionBar>
-          {canAttend && <AddToCalendarButton event={event} />}
+          {!hasLargeText && calendarButton}
           <RouteButton destination={event.venue} className="shrink grow" />
         </ActionBar>
       }
@@ -66,6 +70,7 @@ export function EventDetail({ event, description }: EventDetailProps): ReactNode
           <VenueLinkRow venue={event.venue} />
           {canAttend && event.ticketUrl ? <TicketRow url={event.ticketUrl} /> : null}
         </Group>
+        {hasLargeText && calendarButton}
         {description}
       </View>
     </HeroScreen>

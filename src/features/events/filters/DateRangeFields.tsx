@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateTimeField } from '@/components/dateTime/DateTimeField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Day } from '@/i18n/bishkekTime';
 import {
   changeStartDay,
@@ -15,10 +16,12 @@ import { updateFilters } from './filterStore';
 
 export function DateRangeFields({ value, today }: { value: DateFilter; today: Day }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const fieldClassName = hasLargeText ? undefined : 'flex-1';
   const range = resolveDayRange(value, today);
   return (
     <View className="gap-2">
-      <View className="flex-row gap-2">
+      <View className={hasLargeText ? 'gap-2' : 'flex-row gap-2'}>
         <DateTimeField
           mode="date"
           label={t('events.filters.from')}
@@ -26,7 +29,7 @@ export function DateRangeFields({ value, today }: { value: DateFilter; today: Da
           minimumDay={today}
           maximumDay={getLatestEndDay(today)}
           onChange={startDay => updateFilters({ dates: changeStartDay(range, startDay) })}
-          className="flex-1"
+          className={fieldClassName}
         />
         <DateTimeField
           mode="date"
@@ -35,7 +38,7 @@ export function DateRangeFields({ value, today }: { value: DateFilter; today: Da
           minimumDay={range.startDay}
           maximumDay={getLatestEndDay(range.startDay)}
           onChange={endDay => updateFilters({ dates: { ...range, endDay } })}
-          className="flex-1"
+          className={fieldClassName}
         />
       </View>
       <SegmentedControl

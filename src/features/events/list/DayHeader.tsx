@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Day } from '@/i18n/bishkekTime';
 import { capitalizeText } from '@/i18n/capitalizeText';
 import { useFormat } from '@/i18n/useFormat';
@@ -18,6 +19,7 @@ interface DayHeaderProps {
 
 export function DayHeader({ day, today, eventCount, isSticky }: DayHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDay, formatWeekday } = useFormat();
   const relativeDay = useEventFormat().formatRelativeDay(day, today);
   const weekday = formatWeekday(day);
@@ -26,14 +28,15 @@ export function DayHeader({ day, today, eventCount, isSticky }: DayHeaderProps):
     <View
       aria-hidden={isSticky}
       className={clsx(
-        'flex-row items-baseline gap-2 border-b pb-1.5 pt-3',
+        'border-b pb-1.5 pt-3',
+        !hasLargeText && 'flex-row items-baseline gap-2',
         isSticky ? 'border-border bg-background px-screenMargin' : 'border-transparent',
       )}
     >
-      <Text role="heading" variant="heading2" className="flex-1">
+      <Text role="heading" variant="heading2" className={hasLargeText ? undefined : 'flex-1'}>
         {relativeDay ?? capitalizeText(weekday)}
         <Text variant="small" color="onSurfaceMuted">
-          {'\u2002'}
+          {hasLargeText ? '\n' : '\u2002'}
           {relativeDay ? `${weekday}, ${date}` : date}
         </Text>
       </Text>

@@ -5,7 +5,7 @@ import { EventCategoryLabel } from '@/components/TypeLabel';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { getBishkekTime, type Day } from '@/i18n/bishkekTime';
-import { AdmissionLabel } from '../AdmissionLabel';
+import { AdmissionLine } from '../AdmissionLine';
 import { DistanceLabel } from '../DistanceLabel';
 import { useEventFormat } from '../eventFormat';
 import { EventLink } from '../EventLink';
@@ -34,18 +34,13 @@ export const EventRow = memo(function EventRow({ event, today }: EventRowProps):
             <Text variant="smallStrong">{getBishkekTime(event.startsAt)}</Text>
           </View>
         </View>
-        <EventTitle event={event} variant="heading3" numberOfLines={2} />
+        <EventTitle event={event} variant="heading3" numberOfLines={hasLargeText ? 4 : 2} />
         {isMultiDay(event) && (
           <Text variant="small" color="accentLight">
             {formatEnd(event, today)}
           </Text>
         )}
-        <View className="min-h-6 flex-row items-center gap-3">
-          <Text variant="small" color="onSurfaceMuted" numberOfLines={2} className="flex-1">
-            {venueLabel}
-          </Text>
-          <AdmissionLabel event={event} />
-        </View>
+        <AdmissionLine event={event} text={venueLabel} />
       </View>
     </EventLink>
   );

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Region } from '@/api/generated/types.gen';
+import { Divider } from '@/components/ui/Group';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -33,13 +34,15 @@ export function RegionVenues({ region }: { region: Region }): ReactNode {
           </Text>
         }
       />
-      {venues.slice(0, rowCount).map(venue => (
-        <VenueRow
-          key={venue.id}
-          venue={venue}
-          distanceKm={coordinates && getDistanceKm(coordinates, venue)}
-          onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
-        />
+      {venues.slice(0, rowCount).map((venue, index) => (
+        <Fragment key={venue.id}>
+          {index > 0 && <Divider />}
+          <VenueRow
+            venue={venue}
+            distanceKm={coordinates && getDistanceKm(coordinates, venue)}
+            onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+          />
+        </Fragment>
       ))}
       {venues.length > rowCount && (
         <TextButton

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ArticleSummary } from '@/api/generated/types.gen';
@@ -10,14 +10,15 @@ import type { ArticlePages } from './useArticles';
 interface ArticleGridProps {
   query: ArticlePages;
   rows: GridRow[];
+  skeleton: ReactElement;
   renderCard: (article: ArticleSummary, columnCount: number) => ReactNode;
 }
 
-export function ArticleGrid({ query, rows, renderCard }: ArticleGridProps): ReactNode {
+export function ArticleGrid({ rows, renderCard, ...listProps }: ArticleGridProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ArticleList
-      query={query}
+      {...listProps}
       data={rows}
       getItemType={row => row.columnCount}
       renderItem={({ item: { articles, columnCount, heading }, index: rowIndex }) => (

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ArticleSummary } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { ArticleCover } from '../ArticleCover';
+import { formatArticleYear } from '../articleYear';
 import { ArticleLink } from './ArticleLink';
 import { ArticleTeaser } from './ArticleTeaser';
 import { ArticleList } from './ArticleList';
+import { ChronologySkeleton } from './skeletons';
 import { useArticles } from './useArticles';
 
 /** The column has a fixed width, so that the axis is straight. Four digits must fit it. */
@@ -32,13 +35,19 @@ function YearLabel({ year, isAccented }: { year: number; isAccented: boolean }):
 }
 
 function TimelineEntry({ article }: { article: ArticleSummary }): ReactNode {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isIllustrated = article.coverKey !== null;
+  // In large text the year moves above the title, which needs the column's width.
+  const overline = hasLargeText ? formatArticleYear(article, t) : null;
   return (
     <ArticleLink articleId={article.id} className="flex-row">
-      <View className="w-16.5 items-end">
-        {article.year !== null && <YearLabel year={article.year} isAccented={isIllustrated} />}
-      </View>
-      <View className="w-9 items-center">
+      {!hasLargeText && (
+        <View className="w-16.5 items-end">
+          {article.year !== null && <YearLabel year={article.year} isAccented={isIllustrated} />}
+        </View>
+      )}
+      <View className={clsx('items-center', hasLargeText ? 'mr-2.5 w-4' : 'w-9')}>
         <View className="absolute inset-y-0 w-px bg-accent/50" />
         <View
           className={clsx(
@@ -51,10 +60,10 @@ function TimelineEntry({ article }: { article: ArticleSummary }): ReactNode {
         {isIllustrated ? (
           <View className="overflow-hidden rounded-group border border-border bg-surface">
             <ArticleCover article={article} className="h-32" />
-            <ArticleTeaser article={article} className="px-3.5 py-3" />
+            <ArticleTeaser article={article} overline={overline} className="px-3.5 py-3" />
           </View>
         ) : (
-          <ArticleTeaser article={article} className="pt-1" />
+          <ArticleTeaser article={article} overline={overline} className="pt-1" />
         )}
       </View>
     </ArticleLink>
@@ -66,6 +75,7 @@ export function ChronologySection(): ReactNode {
   return (
     <ArticleList
       query={query}
+      skeleton={<ChronologySkeleton />}
       data={query.data}
       keyExtractor={article => article.id}
       getItemType={article => (article.coverKey ? 'card' : 'text')}

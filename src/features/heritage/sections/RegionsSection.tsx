@@ -12,6 +12,7 @@ import { useRegionVenues } from '../useRegionVenues';
 import { ArticleGrid } from './ArticleGrid';
 import { ArticleLink } from './ArticleLink';
 import { createRegionGrid } from './gridRows';
+import { RegionsSkeleton } from './skeletons';
 import { useArticles } from './useArticles';
 
 function VenueCount({ region }: { region: Region | null }): ReactNode {
@@ -73,6 +74,7 @@ export function RegionsSection(): ReactNode {
   return (
     <ArticleGrid
       query={query}
+      skeleton={<RegionsSkeleton />}
       rows={createRegionGrid(query.data ?? [], isCompact ? 2 : 3)}
       renderCard={(article, columnCount) =>
         columnCount === 1 ? (

@@ -9,6 +9,7 @@ import { ArticleCover } from '../ArticleCover';
 import { ArticleLink } from './ArticleLink';
 import { ArticleTeaser } from './ArticleTeaser';
 import { ArticleList } from './ArticleList';
+import { TraditionsSkeleton } from './skeletons';
 import { useArticles } from './useArticles';
 
 function LeadTraditionCard({ article }: { article: ArticleSummary }): ReactNode {
@@ -43,6 +44,7 @@ export function TraditionsSection(): ReactNode {
   return (
     <ArticleList
       query={query}
+      skeleton={<TraditionsSkeleton />}
       data={query.data}
       keyExtractor={article => article.id}
       getItemType={(_, index) => (index === 0 ? 'lead' : 'row')}

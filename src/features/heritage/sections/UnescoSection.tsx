@@ -11,6 +11,7 @@ import { ArticleGrid } from './ArticleGrid';
 import { ArticleLink } from './ArticleLink';
 import { ArticleTeaser } from './ArticleTeaser';
 import { createLeadGrid } from './gridRows';
+import { UnescoSkeleton } from './skeletons';
 import { useArticles } from './useArticles';
 
 function LeadSiteCard({ article }: { article: ArticleSummary }): ReactNode {
@@ -53,6 +54,7 @@ export function UnescoSection(): ReactNode {
   return (
     <ArticleGrid
       query={query}
+      skeleton={<UnescoSkeleton />}
       rows={createLeadGrid(query.data ?? [], hasLargeText ? 1 : 2)}
       renderCard={(article, columnCount) =>
         columnCount === 1 ? <LeadSiteCard article={article} /> : <SiteCard article={article} />

@@ -30,7 +30,7 @@ export function ListHeader({
         onPress={onToggle}
         className="min-h-touchTarget flex-1 flex-row items-center gap-2.5"
       >
-        <Text variant="heading2" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+        <Text variant="heading2" numberOfLines={1} maxFontSizeMultiplier={1.1} className="shrink">
           {title}
         </Text>
         {isLoading && <Skeleton className="h-5.5 w-9 rounded-full" />}

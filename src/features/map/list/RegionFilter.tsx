@@ -30,7 +30,13 @@ export const RegionFilter = memo(function RegionFilter(): ReactNode {
         onPress={() => setIsOpen(true)}
         className="min-h-touchTarget shrink flex-row items-center gap-1"
       >
-        <Text variant="smallMedium" color="accentLight" numberOfLines={1} className="shrink">
+        <Text
+          variant="smallMedium"
+          color="accentLight"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
           {label}
         </Text>
         <Icon icon={ChevronDown} size="compact" color="accentLight" />
