@@ -48,6 +48,14 @@ scenario('list-loading', async ({ page, app, network }) => {
   await page.getByRole('progressbar').waitFor();
 });
 
+scenario('list-filter-loading', async ({ page, app, network, t }) => {
+  await app.open('/events');
+  await waitForEvents(page);
+  await network.holdRequests('/events');
+  await page.getByRole('switch', { name: t('events.filters.freeChip') }).tap();
+  await page.getByRole('progressbar').waitFor();
+});
+
 scenario('list-empty', async ({ page, app, network, t }) => {
   await network.stubResponses('/events', NO_EVENTS);
   await app.open('/events');
