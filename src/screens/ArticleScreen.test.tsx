@@ -33,6 +33,12 @@ it('marks a body that falls back to Russian once', async () => {
   expect(screen.getAllByText('not translated')).toHaveLength(1);
 });
 
+it('marks a topic that falls back to Russian', async () => {
+  await renderArticle({ section: 'traditions', topic: { ru: 'Ремесло', ky: '', en: '' } });
+
+  expect(screen.getByText('not translated')).toBeOnTheScreen();
+});
+
 it('links to its venue', async () => {
   await renderArticle({ venue: createVenueSummary() });
 

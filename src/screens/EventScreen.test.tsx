@@ -5,6 +5,7 @@ import { createErrorBody, matchPath, mockApi } from '../../test/api';
 import { installFakeClock } from '../../test/clock';
 import { createEvent } from '../../test/factories/events';
 import { renderApp } from '../../test/render';
+import { installLargeText } from '../../test/textSize';
 import { pressButton } from '../../test/userActions';
 
 installFakeClock('2027-01-15T09:00:00+06:00');
@@ -112,4 +113,14 @@ it('says that a withdrawn event is no longer available', async () => {
   await renderApp('Event', { eventId: EVENT_ID });
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+describe('in large text', () => {
+  installLargeText();
+
+  it('offers Add to calendar once', async () => {
+    await renderEvent();
+
+    expect(screen.getAllByRole('button', { name: 'Add to calendar' })).toHaveLength(1);
+  });
 });

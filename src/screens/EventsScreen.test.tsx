@@ -56,6 +56,15 @@ it('names the venue with its region', async () => {
   expect(screen.getByText('Bishkek · History Museum')).toBeOnTheScreen();
 });
 
+it("marks a venue's name that falls back to Russian", async () => {
+  const venue = { ...concert.venue, name: { ru: 'Филармония', ky: '', en: '' } };
+  mockEvents({ scheduled: [{ ...concert, venue }] });
+  await renderEventsTab();
+
+  expect(await screen.findByText('Bishkek · Филармония')).toBeOnTheScreen();
+  expect(screen.getByText('not translated')).toBeOnTheScreen();
+});
+
 it('hides the distance without location', async () => {
   await renderConcert();
 

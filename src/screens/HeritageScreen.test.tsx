@@ -4,6 +4,7 @@ import { createPage, matchPath, mockApi, setOffline } from '../../test/api';
 import { createArticle } from '../../test/factories/articles';
 import { createText, createVenueSummary } from '../../test/factories/venues';
 import { renderApp } from '../../test/render';
+import { installLargeText } from '../../test/textSize';
 
 async function renderSection(tabName: string, articles: Article[]) {
   mockApi
@@ -44,6 +45,15 @@ it("shows a tradition's topic", async () => {
   expect(await screen.findByText('Craft')).toBeOnTheScreen();
 });
 
+it('marks a topic that falls back to Russian', async () => {
+  await renderSection('Traditions', [
+    createArticle('Shyrdak', { section: 'traditions', topic: { ru: 'Ремесло', ky: '', en: '' } }),
+  ]);
+
+  expect(await screen.findByText('Ремесло')).toBeOnTheScreen();
+  expect(screen.getByText('not translated')).toBeOnTheScreen();
+});
+
 it("counts a region's venues", async () => {
   const regions = ['naryn', 'naryn', 'talas'] as const;
   mockApi
@@ -77,4 +87,16 @@ it('shows an opened section after an offline restart', async () => {
   await renderApp('Tabs', { screen: 'Heritage' }, { adapters });
 
   expect(await screen.findByText('Sulaiman-Too')).toBeOnTheScreen();
+});
+
+describe('in large text', () => {
+  installLargeText();
+
+  it("shows a chronology entry's year above its title", async () => {
+    await renderSection('Chronology', [
+      createArticle('First mention', { section: 'chronology', year: -201 }),
+    ]);
+
+    expect(await screen.findByText('201 BCE')).toBeOnTheScreen();
+  });
 });

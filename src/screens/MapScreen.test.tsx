@@ -12,6 +12,7 @@ import {
   renderMapScreen,
 } from '../../test/mapScreen';
 import { renderApp, renderWithProviders } from '../../test/render';
+import { installLargeText } from '../../test/textSize';
 import { pressButton, pressControl } from '../../test/userActions';
 import { MapScreen } from './MapScreen';
 
@@ -152,5 +153,18 @@ describe('list', () => {
     await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'Opera, Theater' })).toBeOnTheScreen();
+  });
+});
+
+describe('in large text', () => {
+  installLargeText();
+
+  it('keeps Route on the preview card', async () => {
+    await renderMapScreen();
+    await pressButton('History Museum, Museum');
+
+    await pressButton('Route');
+
+    expect(await screen.findByText('Get directions')).toBeOnTheScreen();
   });
 });

@@ -24,7 +24,12 @@ export function HeroBar({ title, actions, collapsedStyle }: HeroBarProps): React
         <AfterFirstFrame>
           {/* The content repeats the title as a heading. */}
           <Animated.View aria-hidden style={[styles.title, collapsedStyle]}>
-            <Text variant="heading3" numberOfLines={1} className="text-center">
+            <Text
+              variant="heading3"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="text-center"
+            >
               {title}
             </Text>
           </Animated.View>

@@ -7,13 +7,13 @@ import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Day } from '@/i18n/bishkekTime';
 import { sizes } from '@/theme/tokens';
-import { AdmissionLabel } from './AdmissionLabel';
+import { AdmissionLine } from './AdmissionLine';
 import { DistanceLabel } from './DistanceLabel';
 import { useEventFormat } from './eventFormat';
 import { EventLink } from './EventLink';
 import { EventPoster } from './EventPoster';
 import { EventTitle } from './EventTitle';
-import { useVenueLabel } from './useVenueLabel';
+import { VenueLabel } from './VenueLabel';
 
 const CARD_WIDTH = 304;
 const CARD_GAP = 10;
@@ -34,7 +34,6 @@ const EventCard = memo(function EventCard({
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { formatDates } = useEventFormat();
-  const venueLabel = useVenueLabel(event.venue);
   return (
     <EventLink
       eventId={event.id}
@@ -57,12 +56,15 @@ const EventCard = memo(function EventCard({
           {!isVenueHidden && <DistanceLabel destination={event.venue} />}
         </View>
         <EventTitle event={event} variant="heading4" numberOfLines={2} />
-        <View className="min-h-6 flex-row items-center gap-2">
-          <Text variant="small" color="onSurfaceMuted" numberOfLines={2} className="flex-1">
-            {isVenueHidden ? t(`eventCategories.${event.category}`) : venueLabel}
-          </Text>
-          <AdmissionLabel event={event} />
-        </View>
+        <AdmissionLine event={event}>
+          {isVenueHidden ? (
+            <Text variant="small" color="onSurfaceMuted">
+              {t(`eventCategories.${event.category}`)}
+            </Text>
+          ) : (
+            <VenueLabel venue={event.venue} />
+          )}
+        </AdmissionLine>
       </View>
     </EventLink>
   );

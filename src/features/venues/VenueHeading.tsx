@@ -8,12 +8,14 @@ import { getTitleVariant } from '@/components/hero/titleVariant';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Stars } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDistanceKm } from '@/components/useDistanceKm';
 import { useLocalize } from '@/i18n/localize';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
 
 function RatingSummary({ venue }: { venue: VenueSummary }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { formatDistance, formatRating } = useFormat();
   const distanceKm = useDistanceKm(venue);
   const isRated = venue.reviewCount > 0;
@@ -23,7 +25,7 @@ function RatingSummary({ venue }: { venue: VenueSummary }): ReactNode {
   );
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={hasLargeText ? 'gap-1' : 'flex-row items-center gap-2'}>
       {isRated && <Stars rating={venue.ratingAvg} />}
       <Text color="onSurfaceVariant" className="shrink">
         {isRated ? (

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { LoadError } from '@/components/LoadError';
 import { useTabListPadding } from '@/components/ui/insets';
 import { Note } from '@/components/ui/Note';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useRequireConnection } from '@/components/useRequireConnection';
@@ -20,6 +19,7 @@ import { RetryNote } from '../RetryNote';
 import { NoEventsState } from './NoEventsState';
 import { OutdatedContent } from './OutdatedContent';
 import { ScheduleList } from './ScheduleList';
+import { ScheduleSkeleton } from './ScheduleSkeleton';
 import { useEventFeed } from './useEventFeed';
 
 interface EventFeedProps {
@@ -45,7 +45,7 @@ export const EventFeed = memo(function EventFeed({
   const changeDates = useRequireConnection()(onChangeDates);
 
   function renderEmptyState(): ReactElement {
-    if (isLoading) return <ListSkeleton />;
+    if (isLoading) return <ScheduleSkeleton />;
     if (ongoingPages.isLoadingError) return <LoadError query={ongoingPages} />;
     return (
       <NoEventsState isFiltered={hasActiveFilters(loadedFilters)} onChangeDates={changeDates} />

@@ -12,7 +12,7 @@ import { EventLink } from '../EventLink';
 import { EventPoster } from '../EventPoster';
 import { isMultiDay } from '../eventTime';
 import { EventTitle } from '../EventTitle';
-import { useVenueLabel } from '../useVenueLabel';
+import { VenueLabel } from '../VenueLabel';
 
 export interface EventRowProps {
   event: EventSummary;
@@ -22,7 +22,6 @@ export interface EventRowProps {
 export const EventRow = memo(function EventRow({ event, today }: EventRowProps): ReactNode {
   const { formatEnd } = useEventFormat();
   const hasLargeText = useHasLargeText();
-  const venueLabel = useVenueLabel(event.venue);
   return (
     <EventLink eventId={event.id} className="flex-row items-center gap-3.5 py-2">
       {!hasLargeText && <EventPoster event={event} className="h-19 w-16 rounded-control" />}
@@ -40,7 +39,9 @@ export const EventRow = memo(function EventRow({ event, today }: EventRowProps):
             {formatEnd(event, today)}
           </Text>
         )}
-        <AdmissionLine event={event} text={venueLabel} />
+        <AdmissionLine event={event}>
+          <VenueLabel venue={event.venue} />
+        </AdmissionLine>
       </View>
     </EventLink>
   );

@@ -15,7 +15,7 @@ import { EventLink } from '../EventLink';
 import { EventPoster } from '../EventPoster';
 import { isMultiDay } from '../eventTime';
 import { EventTitle } from '../EventTitle';
-import { useVenueLabel } from '../useVenueLabel';
+import { VenueLabel } from '../VenueLabel';
 import type { EventRowProps } from './EventRow';
 
 /** A longer title would need more than two lines of the larger heading. */
@@ -27,7 +27,6 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
   const { formatDistance } = useFormat();
   const { formatEnd } = useEventFormat();
   const localize = useLocalize();
-  const venueLabel = useVenueLabel(event.venue);
   const distanceKm = useDistanceKm(event.venue);
   const isTitleShort = localize(event.title).text.length <= MAX_LARGE_TITLE_LENGTH;
   return (
@@ -45,9 +44,7 @@ export function FeaturedEventCard({ event, today }: EventRowProps): ReactNode {
           numberOfLines={3}
         />
         <View className="grow">
-          <Text variant="small" color="onSurfaceVariant" numberOfLines={3}>
-            {venueLabel}
-          </Text>
+          <VenueLabel isFeatured venue={event.venue} />
           {distanceKm !== null && (
             <Text variant="small" color="onSurfaceVariant">
               {t('events.distanceAway', { distance: formatDistance(distanceKm) })}

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { DayHeader } from './DayHeader';
 import { EventRow } from './EventRow';
 import { FeaturedEventCard } from './FeaturedEventCard';
 import type { Schedule, ScheduleRow } from './schedule';
+import { ScheduleSkeleton } from './ScheduleSkeleton';
 
 interface ScheduleListProps {
   schedule: Schedule;
@@ -51,6 +53,7 @@ export function ScheduleList({
   const isEmpty = rows.length === 0 && ongoingEvents.length === 0;
 
   const listRef = useRef<FlashListRef<ScheduleRow>>(null);
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
@@ -108,6 +111,7 @@ export function ScheduleList({
         </View>
       }
       ListFooterComponent={isEmpty ? null : footer}
+      skeleton={<ScheduleSkeleton />}
       emptyState={isEmpty ? emptyState : <View />}
     />
   );

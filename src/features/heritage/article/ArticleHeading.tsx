@@ -20,8 +20,9 @@ export function ArticleHeading({
   const { t } = useTranslation();
   const localize = useLocalize();
   const { section, region } = article;
+  const topic = localize(article.topic);
   const overline = joinDetails(
-    localize(article.topic).text,
+    topic.text,
     formatArticleYear(article, t),
     section !== 'regions' && region && t(`regions.${region}`),
   );
@@ -41,7 +42,7 @@ export function ArticleHeading({
           {lead}
         </Text>
       )}
-      {localize(article.body).isFallback && <TranslationBadge isCentered />}
+      {(topic.isFallback || localize(article.body).isFallback) && <TranslationBadge isCentered />}
       <OrnamentDivider className="mt-2" />
     </View>
   );

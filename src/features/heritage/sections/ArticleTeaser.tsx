@@ -9,6 +9,8 @@ import { useLocalize } from '@/i18n/localize';
 interface ArticleTeaserProps {
   article: ArticleSummary;
   overline?: string | null;
+  /** Shows the article's topic as the overline. */
+  hasTopic?: boolean;
   titleVariant?: TextVariant;
   isLeadHidden?: boolean;
   className?: string;
@@ -18,6 +20,7 @@ interface ArticleTeaserProps {
 export function ArticleTeaser({
   article,
   overline,
+  hasTopic,
   titleVariant = 'heading3',
   isLeadHidden,
   className,
@@ -25,11 +28,13 @@ export function ArticleTeaser({
   const localize = useLocalize();
   const title = localize(article.title);
   const lead = isLeadHidden ? null : localize(article.lead);
+  const topic = hasTopic ? localize(article.topic) : null;
+  const overlineText = topic?.text ?? overline;
   return (
     <View className={clsx('gap-1', className)}>
-      {overline ? (
+      {overlineText ? (
         <Text variant="overline" color="accentLight">
-          {overline}
+          {overlineText}
         </Text>
       ) : null}
       <Text variant={titleVariant} numberOfLines={3}>
@@ -40,7 +45,7 @@ export function ArticleTeaser({
           {lead.text}
         </Text>
       ) : null}
-      {(title.isFallback || lead?.isFallback) && <TranslationBadge />}
+      {[title, lead, topic].some(field => field?.isFallback) && <TranslationBadge />}
     </View>
   );
 }

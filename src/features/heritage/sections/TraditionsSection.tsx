@@ -4,7 +4,6 @@ import type { ArticleSummary } from '@/api/generated/types.gen';
 import { Divider } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
-import { useLocalize } from '@/i18n/localize';
 import { ArticleCover } from '../ArticleCover';
 import { ArticleLink } from './ArticleLink';
 import { ArticleTeaser } from './ArticleTeaser';
@@ -13,13 +12,12 @@ import { TraditionsSkeleton } from './skeletons';
 import { useArticles } from './useArticles';
 
 function LeadTraditionCard({ article }: { article: ArticleSummary }): ReactNode {
-  const topic = useLocalize()(article.topic).text;
   return (
     <ArticleLink isCard articleId={article.id} className="mb-2 rounded-card">
       <ArticleCover article={article} size="preview" className="h-46" />
       <ArticleTeaser
         article={article}
-        overline={topic}
+        hasTopic
         titleVariant="heading2"
         className="px-4.5 pb-4 pt-3.5"
       />
@@ -28,12 +26,11 @@ function LeadTraditionCard({ article }: { article: ArticleSummary }): ReactNode 
 }
 
 function TraditionRow({ article }: { article: ArticleSummary }): ReactNode {
-  const topic = useLocalize()(article.topic).text;
   const hasLargeText = useHasLargeText();
   return (
     <ArticleLink articleId={article.id} className="flex-row items-center gap-3.5 py-2.5">
       {!hasLargeText && <ArticleCover article={article} className="h-21 w-21 rounded-thumbnail" />}
-      <ArticleTeaser article={article} overline={topic} className="flex-1" />
+      <ArticleTeaser article={article} hasTopic className="flex-1" />
       <Icon icon={ChevronRight} size="compact" color="onSurfaceMuted" />
     </ArticleLink>
   );
