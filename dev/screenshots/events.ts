@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { createApiClient } from '../../e2e/support/api';
 import { scenario } from './support/scenario';
 import { scrollToElement } from './support/scrolling';
 import { findSeededId } from './support/seed';
 
 const NO_EVENTS = { items: [], nextCursor: null };
 const OPERA_THEATER = 'оперы и балета';
+const LONG_TITLE =
+  'Гала-концерт лауреатов Международного фестиваля традиционной музыки кочевых народов';
 
 async function waitForEvents(page: Page): Promise<void> {
   await page
@@ -144,4 +147,35 @@ scenario('venue-carousel', async ({ page, app, t }) => {
 scenario('venue-schedule', async ({ page, app }) => {
   await app.open(`/venues/${await findSeededId('venues', OPERA_THEATER)}/events`);
   await waitForEvents(page);
+});
+
+scenario('list-end', async ({ page, app, t }) => {
+  await app.open('/events');
+  await openFilters(page, t);
+  await page.getByRole('radio', { name: t('events.presets.tomorrow') }).tap();
+  await page.getByRole('button', { name: t('events.filters.show') }).tap();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await scrollToElement(page.getByRole('button', { name: t('events.filters.changeDates') }));
+});
+
+scenario.describe('on a device in Berlin', () => {
+  scenario.use({ timezoneId: 'Europe/Berlin' });
+
+  scenario('detail-long-text', async ({ page, app, network, t }) => {
+    const path = `/events/${await findSeededId('events', 'комуз')}`;
+    const { data: event } = await createApiClient().get(path);
+    await network.stubResponses(path, {
+      ...event,
+      title: { ru: LONG_TITLE, ky: '', en: '' },
+      priceKgs: null,
+      ticketUrl: 'https://tickets.example.org/komuz',
+    });
+    await app.open(path);
+    await scrollToElement(page.getByText(t('events.bishkekTime')));
+  });
+});
+
+scenario('venue-schedule-empty', async ({ page, app, t }) => {
+  await app.open(`/venues/${await findSeededId('venues', 'Artemis')}/events`);
+  await page.getByText(t('events.empty.venueMessage')).waitFor();
 });

@@ -17,6 +17,16 @@ for (const section of Object.values(ArticleSection)) {
   });
 }
 
+for (const section of [ArticleSection.CHRONOLOGY, ArticleSection.REGIONS]) {
+  scenario(`${section}-scrolled`, async ({ page, app, t }) => {
+    await app.open('/heritage');
+    await page.getByRole('tab', { name: t(`articleSections.${section}`) }).tap();
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await page.mouse.move(180, 450);
+    await page.mouse.wheel(0, 700);
+  });
+}
+
 scenario('loading', async ({ page, app, network }) => {
   await network.holdRequests('/articles');
   await app.open('/heritage');
@@ -52,4 +62,15 @@ scenario('article-scrolled', async ({ page, app, t }) => {
 scenario('article-region-venues', async ({ page, app, t }) => {
   await app.open(`/articles/${await findSeededId('articles', ARTICLE_QUERIES['article-region'])}`);
   await scrollToElement(page.getByRole('heading', { name: t('heritage.regionVenues') }));
+});
+
+scenario('article-linked-venue', async ({ page, app, t }) => {
+  await app.open(`/articles/${await findSeededId('articles', ARTICLE_QUERIES.article)}`);
+  await scrollToElement(page.getByRole('button', { name: t('common.tour') }));
+});
+
+scenario('article-error', async ({ page, app, network, t }) => {
+  await network.failRequests(/^\/articles\/.+/);
+  await app.open(`/articles/${await findSeededId('articles')}`);
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
 });

@@ -101,3 +101,16 @@ scenario('same-position', async ({ page, app, t }) => {
   await page.getByRole('button', { name: t('map.clusterLabel', { venues }) }).tap();
   await page.getByText(t('map.list.samePosition')).waitFor();
 });
+
+scenario('type-filter', async ({ page, app, t }) => {
+  await app.open();
+  await page.getByRole('radio', { name: t('venueTypeFilters.creative_space') }).tap();
+  await page.getByRole('button', { name: t('map.list.places') }).tap();
+  await page.getByRole('region', { name: t('map.list.label') }).waitFor();
+});
+
+scenario('offline-first-start', async ({ page, app, network, t }) => {
+  await network.disconnect();
+  await app.open();
+  await page.getByText(t('loadError.offlineTitle')).waitFor();
+});
