@@ -3,6 +3,7 @@ import { createApiClient } from '../../e2e/support/api';
 import { getButton } from '../../e2e/support/locators';
 import { swipeLeft } from '../../e2e/support/swipe';
 import { scenario } from './support/scenario';
+import { findSeededId } from './support/seed';
 
 const PATH = '/me/favorites';
 const LONG_NAME = 'Ысык-Көл облусундагы көчмөндөр цивилизациясынын жана кол өнөрчүлүгүнүн музейи';
@@ -20,6 +21,15 @@ scenario('favorites-swipe', async ({ page, app, t, visitor }) => {
   await getButton(page, t('favorites.removeShort')).waitFor();
 });
 
+scenario('favorites-undo', async ({ page, app, network, t, visitor }) => {
+  await network.holdRequests(/^\/me\/favorites\/.+/);
+  await app.open('/favorites', { session: visitor });
+  await page.getByText(t('favorites.swipeHint')).waitFor();
+  await swipeLeft(page.getByRole('button').first());
+  await getButton(page, t('favorites.removeShort')).tap();
+  await getButton(page, t('favorites.undo')).waitFor();
+});
+
 scenario('favorites-long-text', async ({ page, app, network, t, visitor }) => {
   const { data } = await createApiClient(visitor).get<FavoritePage>(PATH);
   const items = data.items.map((favorite, index) => ({
@@ -35,6 +45,12 @@ scenario('favorites-long-text', async ({ page, app, network, t, visitor }) => {
 scenario('favorites-guest', async ({ page, app, t }) => {
   await app.open('/favorites');
   await page.getByText(t('favorites.guest.title')).waitFor();
+});
+
+scenario('favorites-sign-in', async ({ page, app, t }) => {
+  await app.open(`/venues/${await findSeededId('venues', 'оперы и балета')}`);
+  await getButton(page, t('favorites.add')).tap();
+  await getButton(page, t('auth.signIn')).waitFor();
 });
 
 scenario('favorites-empty', async ({ page, app, network, t, visitor }) => {

@@ -7,6 +7,11 @@ scenario('profile-guest', async ({ page, app, t }) => {
   await getField(page, t('auth.email')).waitFor();
 });
 
+scenario('profile-guest-sign-up', async ({ page, app, t }) => {
+  await app.open('/profile');
+  await page.getByRole('radio', { name: t('auth.modes.signUp') }).tap();
+});
+
 scenario('profile', async ({ page, app, t, visitor }) => {
   await app.open('/profile', { session: visitor });
   await page.getByText(t('profile.counts.photoCount'), { exact: true }).waitFor();
@@ -21,6 +26,23 @@ scenario('profile-loading', async ({ page, app, network, visitor }) => {
   await network.holdRequests(/^\/me\/.+/);
   await app.open('/profile', { session: visitor });
   await page.getByText(visitor.email).waitFor();
+});
+
+scenario('profile-empty', async ({ page, app, network, t, visitor }) => {
+  await network.stubResponses('/me/statistics', {
+    favoriteCount: 0,
+    reviewCount: 0,
+    photoCount: 0,
+  });
+  await network.stubResponses('/me/reviews', { items: [], nextCursor: null });
+  await app.open('/profile', { session: visitor });
+  await getButton(page, t('reviews.own.findVenue')).waitFor();
+});
+
+scenario('profile-error', async ({ page, app, network, t, visitor }) => {
+  await network.failRequests(/^\/me\/.+/);
+  await app.open('/profile', { session: visitor });
+  await getButton(page, t('common.retry')).waitFor();
 });
 
 scenario('profile-offline', async ({ page, app, network, t, visitor }) => {
@@ -60,6 +82,13 @@ scenario('password', async ({ page, app, t, visitor }) => {
   await app.open('/settings', { session: visitor });
   await getButton(page, t('auth.password.change')).tap();
   await getButton(page, t('auth.password.save')).waitFor();
+});
+
+scenario('password-unset', async ({ page, app, network, t, visitor }) => {
+  await network.stubResponses('/me', { ...visitor.user, hasPassword: false });
+  await app.open('/settings', { session: visitor });
+  await getButton(page, t('auth.password.set')).tap();
+  await getButton(page, t('auth.code.request')).waitFor();
 });
 
 scenario('sign-out', async ({ page, app, t, visitor }) => {

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { OwnReviewPage, ReviewPage } from '@/api/generated/types.gen';
 import { createApiClient } from '../../e2e/support/api';
 import { chooseFiles } from '../../e2e/support/fileChooser';
+import { getButton } from '../../e2e/support/locators';
 import { repositoryRoot } from '../services/paths';
 import { scenario } from './support/scenario';
 import { findSeededId } from './support/seed';
@@ -20,6 +21,14 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
     heading.style.scrollMarginTop = '130px';
     heading.scrollIntoView();
   });
+}
+
+async function chooseMenuAction(page: Page, t: TFunction, name: string): Promise<void> {
+  await page
+    .getByRole('button', { name: t('common.moreActions') })
+    .first()
+    .tap();
+  await getButton(page, name).tap();
 }
 
 async function fillReview(page: Page, t: TFunction, photoCount: number): Promise<void> {
@@ -66,6 +75,12 @@ scenario('list-long-text', async ({ page, app, network }) => {
   await page.getByRole('article').first().waitFor();
 });
 
+scenario('list-loading', async ({ page, app, network, t }) => {
+  await network.holdRequests(REVIEWS_PATH);
+  await app.open(`${await findVenuePath('оперы и балета')}/reviews`);
+  await getButton(page, t('reviews.write')).waitFor();
+});
+
 scenario('list-error', async ({ page, app, network, t }) => {
   await network.failRequests(REVIEWS_PATH);
   await app.open(`${await findVenuePath()}/reviews`);
@@ -74,12 +89,14 @@ scenario('list-error', async ({ page, app, network, t }) => {
 
 scenario('report', async ({ page, app, t, editor }) => {
   await app.open(`${await findVenuePath()}/reviews`, { session: editor });
-  await page
-    .getByRole('button', { name: t('common.moreActions') })
-    .first()
-    .tap();
-  await page.getByRole('button', { name: t('reviews.report.action') }).tap();
+  await chooseMenuAction(page, t, t('reviews.report.action'));
   await page.getByRole('radio').first().tap();
+});
+
+scenario('block', async ({ page, app, t, editor }) => {
+  await app.open(`${await findVenuePath()}/reviews`, { session: editor });
+  await chooseMenuAction(page, t, t('reviews.block.action'));
+  await page.getByText(t('reviews.block.title')).waitFor();
 });
 
 scenario('editor-invalid', async ({ page, app, t, editor }) => {
@@ -132,6 +149,21 @@ scenario('editor-conflict', async ({ page, app, network, t, visitor }) => {
   await network.restore();
   await page.getByRole('button', { name: t('reviews.editor.submit') }).tap();
   await page.getByText(t('reviews.editor.conflict')).scrollIntoViewIfNeeded();
+});
+
+scenario('editor-loading', async ({ page, app, network, t, editor }) => {
+  await network.holdRequests('/me/reviews');
+  await app.open(`${await findVenuePath()}/review`, { session: editor });
+  await page.getByRole('heading', { name: t('reviews.editor.title') }).waitFor();
+});
+
+scenario('editor-offline', async ({ page, app, network, t, editor }) => {
+  await app.open(`${await findVenuePath()}/review`, { session: editor });
+  await page.getByRole('radio').nth(3).tap();
+  await network.disconnect();
+  await page.reload();
+  await page.getByText(t('reviews.editor.draftRestored')).waitFor();
+  await page.getByText(t('connection.offline')).waitFor();
 });
 
 scenario('editor-guest', async ({ page, app, t }) => {

@@ -45,6 +45,12 @@ scenario('code-error', async ({ page, network, t }) => {
   await page.getByRole('alert').waitFor();
 });
 
+scenario('code-retry', async ({ page, network, t }) => {
+  await network.failRequests('/auth/code/verify', { status: 503, code: 'service_unavailable' });
+  await enterCode(page, network, t, '482701');
+  await getButton(page, t('common.retry')).waitFor();
+});
+
 scenario('code-sign-up', async ({ page, network, t }) => {
   await network.stubResponses('/auth/code/verify', { signupToken: 'token' });
   await enterCode(page, network, t, '482701');
