@@ -75,11 +75,7 @@ scenario('list-error', async ({ page, app, network, t }) => {
 scenario('list-offline', async ({ page, app, network, t }) => {
   await app.open('/events');
   await waitForEvents(page);
-  await page
-    .getByRole('button', { name: /\d\d:\d\d/ })
-    .nth(2)
-    .locator('img')
-    .waitFor();
+  await page.waitForLoadState('networkidle');
   await network.disconnect();
   await app.open('/events');
   await page.getByText(t('events.filters.offline')).waitFor();

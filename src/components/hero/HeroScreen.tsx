@@ -65,6 +65,8 @@ export function HeroScreen({
     <View className="flex-1 bg-background">
       <HeroBar title={title} actions={actions} collapsedStyle={collapsedStyle} />
       <Animated.ScrollView
+        // A keyboard can then scroll an article that has no control in it.
+        tabIndex={0}
         onScroll={handleScroll}
         scrollEventThrottle={16}
         style={styles.scrollView}
