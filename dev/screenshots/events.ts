@@ -116,6 +116,7 @@ scenario('detail-cancelled', async ({ page, app, t }) => {
 scenario('detail-offline', async ({ page, app, network, t }) => {
   await app.open('/events');
   await waitForEvents(page);
+  await page.waitForLoadState('networkidle');
   await network.disconnect();
   await page
     .getByRole('button', { name: /\d\d:\d\d/ })

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
-import { HeroScreen } from '@/components/hero/HeroScreen';
+import { ERROR_HERO_HEIGHT, HeroScreen } from '@/components/hero/HeroScreen';
 import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { ShareButton } from '@/components/links/ShareButton';
@@ -21,8 +21,6 @@ import { useLocalize } from '@/i18n/localize';
 import type { ScreenProps } from '@/navigation/types';
 
 const HERO_HEIGHT = 452;
-/** Leaves room on the first screen for the reason why the details are missing. */
-const ERROR_HERO_HEIGHT = 220;
 
 export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
   const { venueId } = route.params;

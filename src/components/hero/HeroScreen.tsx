@@ -21,6 +21,9 @@ const BOTTOM_FADE_HEIGHT = 120;
 /** The content starts inside the hero's lower fade. */
 const CONTENT_OVERLAP = 20;
 
+/** Leaves room on the first screen for the reason why the details are missing. */
+export const ERROR_HERO_HEIGHT = 220;
+
 interface HeroScreenProps {
   /** Shown in the bar once the hero has scrolled away. */
   title: string;

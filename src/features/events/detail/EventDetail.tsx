@@ -20,14 +20,13 @@ import { TicketRow } from './TicketRow';
 import type { KnownEvent } from './useEvent';
 import { VenueLinkRow } from './VenueLinkRow';
 
-export const POSTER_HEIGHT = 470;
-
 interface EventDetailProps {
   event: KnownEvent;
+  heroHeight: number;
   description: ReactNode;
 }
 
-export function EventDetail({ event, description }: EventDetailProps): ReactNode {
+export function EventDetail({ event, heroHeight, description }: EventDetailProps): ReactNode {
   const now = useNow();
   const hasLargeText = useHasLargeText();
   const localize = useLocalize();
@@ -47,7 +46,7 @@ export function EventDetail({ event, description }: EventDetailProps): ReactNode
   return (
     <HeroScreen
       title={title}
-      heroHeight={POSTER_HEIGHT}
+      heroHeight={heroHeight}
       hero={
         imageKey ? (
           <ImageCarousel imageKeys={[imageKey]} />
