@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shortenName } from '@/components/shortenName';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
@@ -16,7 +17,9 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>): Reac
   const localize = useLocalize();
   return (
     <Screen>
-      <NavigationBar title={summary ? localize(summary.name).text : t('reviews.title')} />
+      <NavigationBar
+        title={summary ? shortenName(localize(summary.name).text) : t('reviews.title')}
+      />
       <ReviewList venueId={venueId} venue={query.data} />
       {summary && (
         <ActionBar>

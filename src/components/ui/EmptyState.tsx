@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { OrnamentRing } from './ornaments';
 import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
+import { useIsScreenShort } from './useIsScreenShort';
 
-const SHORT_SCREEN_HEIGHT = 720;
 const COMPACT_RING_SIZE = 140;
 const REGULAR_RING_SIZE = 200;
 
@@ -29,7 +29,7 @@ export function EmptyState({
   children,
   className,
 }: EmptyStateProps): ReactNode {
-  const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isScreenShort = useIsScreenShort();
   // The ornament would push the message and its action off the screen.
   const hasLargeText = useHasLargeText();
   return (

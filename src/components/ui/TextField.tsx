@@ -5,6 +5,8 @@ import { getTint, typography } from '@/theme/tokens';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
+export const FOCUS_HALO = { boxShadow: `0 0 0 3px ${getTint('accent', 0.2)}` };
+
 export interface TextFieldProps extends InputProps, Omit<FieldProps, 'children'> {
   /** A control inside the frame, such as a password's visibility button. */
   trailing?: ReactNode;
@@ -31,7 +33,7 @@ export function TextField({
           'flex-row items-center rounded-control border bg-surface',
           error ? 'border-danger' : validBorderClass,
         )}
-        style={isFocused && !error && styles.halo}
+        style={isFocused && !error && FOCUS_HALO}
       >
         <Input
           aria-label={label}
@@ -55,6 +57,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  halo: { boxShadow: `0 0 0 3px ${getTint('accent', 0.2)}` },
   multiline: { lineHeight: typography.input.lineHeight, textAlignVertical: 'top' },
 });

@@ -45,7 +45,7 @@ export function AuthLayout({
   const bottomInset = useBottomInset();
   const paddingBottom = bottomPadding ?? bottomInset + sizes.floatingMargin;
   const availableHeight = useWindowDimensions().height - reservedHeight - paddingBottom;
-  const minHeight = topInset + sizes.navigationBar + sizes.touchTarget;
+  const minHeight = topInset + sizes.navigationBar + sizes.screenMargin;
   const height = Math.min(Math.max(availableHeight, minHeight), MAX_ILLUSTRATION_HEIGHT);
   const heightStyle = useAnimatedStyle(() => ({
     height: withTiming(height, { duration: motion.selectionMs }),

@@ -4,19 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { User } from '@/api/generated/types.gen';
 import { AccentGradient } from '@/components/ui/gradients';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextVariant } from '@/components/ui/Text';
 import lakeImage from '../../../assets/images/issyk-kul.jpg';
 import { SettingsButton } from './SettingsButton';
 
-const MAX_LARGE_NAME_LENGTH = 15;
+/** Keeps the longest display name within three lines. */
+function getDisplayNameVariant({ length }: string): TextVariant {
+  if (length <= 12) return 'heading1';
+  return length <= 24 ? 'heading2' : 'heading3';
+}
 
 export function ProfileHeader({ user }: { user: User }): ReactNode {
   const paddingTop = useSafeAreaInsets().top;
-  const isNameLong = user.displayName.length > MAX_LARGE_NAME_LENGTH;
   const [initial] = user.displayName.toUpperCase();
   return (
     <View>
-      <View className="h-42 overflow-hidden rounded-b-card" style={{ paddingTop }}>
+      <View className="overflow-hidden rounded-b-card pb-16" style={{ paddingTop }}>
         <View aria-hidden className="absolute inset-0">
           <Image
             alt=""
@@ -39,7 +42,7 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
           </View>
         </View>
         <View className="flex-1 pt-2">
-          <Text role="heading" variant={isNameLong ? 'heading2' : 'heading1'}>
+          <Text role="heading" variant={getDisplayNameVariant(user.displayName)}>
             {user.displayName}
           </Text>
           <Text variant="small" color="onSurfaceVariant" numberOfLines={1}>

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listBlockedUsersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPaging, flattenPages } from '@/api/paging';
-import { getErrorMessage } from '@/components/errorMessages';
 import { AuthorRow } from '@/components/reviews/AuthorRow';
 import { Group } from '@/components/ui/Group';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionHeader';
-import { TextButton } from '@/components/ui/TextButton';
 import { useIsOffline } from '@/offline/connectivity';
 import { useSessionStore } from '@/stores/session';
+import { LoadErrorRow } from './LoadErrorRow';
 import { ShowMoreButton } from './ShowMoreButton';
 import { useSetBlocked } from './useSetBlocked';
 
@@ -35,13 +33,7 @@ export function BlockedAuthorsSection(): ReactNode {
     <View className="gap-2">
       <SectionLabel title={t('reviews.block.section')} />
       <Group>
-        {hasFailed && (
-          <ListRow
-            title={t('loadError.title')}
-            subtitle={getErrorMessage(query.error)}
-            trailing={<TextButton label={t('common.retry')} onPress={query.refetch} />}
-          />
-        )}
+        {hasFailed && <LoadErrorRow query={query} />}
         {authors.map(({ userId, displayName: name }) => (
           <AuthorRow
             key={userId}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createPage, matchPath, mockApi } from '../../../test/api';
+import { createErrorBody, createPage, matchPath, mockApi, setOffline } from '../../../test/api';
 import { createOwnReview } from '../../../test/factories/reviews';
 import { renderWithProviders } from '../../../test/render';
 import { mockOwnReviews } from '../../../test/reviewEditor';
@@ -29,6 +29,24 @@ it('points a user without reviews to the map', async () => {
   await renderWithProviders(<OwnReviews />);
 
   expect(await screen.findByRole('button', { name: 'Find a place' })).toBeOnTheScreen();
+});
+
+it('loads the reviews on Retry after a failure', async () => {
+  mockApi.onGet(matchPath('/me/reviews')).replyOnce(500, createErrorBody('internal_error'));
+  mockOwnReviews([createOwnReview({ text: 'Loaded at last' })]);
+  await renderWithProviders(<OwnReviews />);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Loaded at last')).toBeOnTheScreen();
+});
+
+it('says that the reviews need a connection when none are stored', async () => {
+  setOffline(true);
+
+  await renderWithProviders(<OwnReviews />);
+
+  expect(await screen.findByText('Reviews will load once you are back online.')).toBeOnTheScreen();
 });
 
 it('loads the next page on request', async () => {

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listMyReviewsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { cursorPaging, flattenPages } from '@/api/paging';
-import { LoadError } from '@/components/LoadError';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
+import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import { TextButton } from '@/components/ui/TextButton';
+import { useIsOffline } from '@/offline/connectivity';
+import { LoadErrorRow } from './LoadErrorRow';
 import { OwnReviewRow } from './OwnReviewRow';
 import { ShowMoreButton } from './ShowMoreButton';
 
@@ -20,47 +21,41 @@ import { ShowMoreButton } from './ShowMoreButton';
 export function OwnReviews(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const query = useInfiniteQuery({
     ...listMyReviewsInfiniteOptions(),
     ...cursorPaging,
     select: flattenPages,
   });
 
-  function renderContent(): ReactNode {
+  function renderRows(): ReactNode {
     if (!query.data) {
-      return query.isError ? <LoadError isCompact query={query} /> : <ListSkeleton rowCount={2} />;
+      if (!query.isError) return <ListSkeleton rowCount={2} className="px-3" />;
+      if (isOffline) return <ListRow icon={WifiOff} title={t('reviews.offline')} />;
+      return <LoadErrorRow query={query} />;
     }
     if (query.data.length > 0) {
-      return (
-        <Group>
-          {query.data.map(review => (
-            <OwnReviewRow key={review.id} review={review} />
-          ))}
-        </Group>
-      );
+      return query.data.map(review => <OwnReviewRow key={review.id} review={review} />);
     }
     return (
-      <EmptyState
-        isCompact
+      <ListRow
         icon={MessageSquareText}
         title={t('rating.none')}
-        message={t('reviews.own.emptyMessage')}
+        subtitle={t('reviews.own.emptyMessage')}
       >
-        <Button
-          isCompact
-          variant="secondary"
-          icon={MapIcon}
+        <TextButton
           label={t('reviews.own.findVenue')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
+          className="-mb-2 self-start"
         />
-      </EmptyState>
+      </ListRow>
     );
   }
 
   return (
     <View className="gap-2">
       <SectionHeader title={t('reviews.own.title')} />
-      {renderContent()}
+      <Group>{renderRows()}</Group>
       <ShowMoreButton query={query} />
     </View>
   );

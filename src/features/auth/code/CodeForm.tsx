@@ -21,6 +21,10 @@ interface CodeFormProps {
   onVerified: (result: CodeVerificationResult) => void;
 }
 
+function isWrongCode(error: unknown): boolean {
+  return getApiError(error).code === 'invalid_code';
+}
+
 export function CodeForm({ email, canUsePassword, onVerified }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,7 +33,7 @@ export function CodeForm({ email, canUsePassword, onVerified }: CodeFormProps): 
     ...verifyCodeMutation(),
     onSuccess: () => useSentCodeStore.setState({ sentCode: null }),
     // After any other failure the code may be right, so it stays for Retry.
-    onError: failure => getApiError(failure).code === 'invalid_code' && setCode(''),
+    onError: failure => isWrongCode(failure) && setCode(''),
   });
 
   function verifyCode(enteredCode: string): void {
@@ -53,7 +57,7 @@ export function CodeForm({ email, canUsePassword, onVerified }: CodeFormProps): 
           {email}
         </Text>
       </View>
-      <CodeInput code={code} onChange={changeCode} hasError={error !== null} />
+      <CodeInput code={code} onChange={changeCode} hasError={isWrongCode(error)} />
       {error ? (
         <FieldError message={getErrorMessage(error)} />
       ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
+import { FOCUS_HALO } from '@/components/ui/TextField';
 import { colors } from '@/theme/tokens';
 
 export const CODE_LENGTH = 6;
@@ -30,6 +31,7 @@ export function CodeInput({ code, onChange, hasError }: CodeInputProps): ReactNo
           hasError ? 'border-danger' : validBorderClass,
           index === CODE_LENGTH / 2 && 'ml-2',
         )}
+        style={isActive && !hasError && FOCUS_HALO}
       >
         {isActive ? (
           <View className="h-6.5 w-0.5 rounded-full bg-accentLight" />

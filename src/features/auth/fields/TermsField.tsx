@@ -39,7 +39,7 @@ export function TermsField(): ReactNode {
         </Text>
       </Touchable>
       <FieldError message={error?.message} />
-      <View className="flex-row flex-wrap gap-x-5 pl-9">
+      <View className="-mb-2 flex-row flex-wrap gap-x-5 pl-9">
         <TextButton label={t('auth.terms.termsLink')} onPress={() => openLegalPage('terms')} />
         <TextButton label={t('auth.terms.privacyLink')} onPress={() => openLegalPage('privacy')} />
       </View>
