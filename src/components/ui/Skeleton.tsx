@@ -68,6 +68,15 @@ export function SkeletonLines(): ReactNode {
   );
 }
 
+export function SkeletonRow({ imageClassName }: { imageClassName: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3.5">
+      <Skeleton className={imageClassName} />
+      <SkeletonLines />
+    </View>
+  );
+}
+
 /** The loading state of a list whose rows have an image and three lines of text. */
 export function ListSkeleton({
   rowCount = 5,
@@ -79,10 +88,7 @@ export function ListSkeleton({
   return (
     <LoadingPlaceholder className={clsx('gap-5 py-3', className)}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} className="flex-row items-center gap-3.5">
-          <Skeleton className="h-20 w-20 rounded-thumbnail" />
-          <SkeletonLines />
-        </View>
+        <SkeletonRow key={index} imageClassName="h-20 w-20 rounded-thumbnail" />
       ))}
     </LoadingPlaceholder>
   );

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { LoadingPlaceholder, Skeleton, SkeletonLines } from '@/components/ui/Skeleton';
+import { LoadingPlaceholder, Skeleton, SkeletonRow } from '@/components/ui/Skeleton';
 
 /** A day's header, its featured card and the rows under it. */
 export function ScheduleSkeleton(): ReactNode {
@@ -9,10 +8,7 @@ export function ScheduleSkeleton(): ReactNode {
       <Skeleton className="h-5 w-1/2 rounded-full" />
       <Skeleton className="h-43 rounded-card" />
       {[0, 1, 2].map(index => (
-        <View key={index} className="flex-row items-center gap-3.5">
-          <Skeleton className="h-19 w-16 rounded-control" />
-          <SkeletonLines />
-        </View>
+        <SkeletonRow key={index} imageClassName="h-19 w-16 rounded-control" />
       ))}
     </LoadingPlaceholder>
   );

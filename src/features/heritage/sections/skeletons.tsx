@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { LoadingPlaceholder, Skeleton, SkeletonLines } from '@/components/ui/Skeleton';
+import { LoadingPlaceholder, Skeleton, SkeletonRow } from '@/components/ui/Skeleton';
 
 function CardPair({ heightClassName }: { heightClassName: string }): ReactNode {
   return (
@@ -38,10 +38,7 @@ export function TraditionsSkeleton(): ReactNode {
     <LoadingPlaceholder className="gap-5">
       <Skeleton className="h-72 rounded-card" />
       {[0, 1, 2].map(index => (
-        <View key={index} className="flex-row items-center gap-3.5">
-          <Skeleton className="h-21 w-21 rounded-thumbnail" />
-          <SkeletonLines />
-        </View>
+        <SkeletonRow key={index} imageClassName="h-21 w-21 rounded-thumbnail" />
       ))}
     </LoadingPlaceholder>
   );
