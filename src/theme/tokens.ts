@@ -113,3 +113,6 @@ export const motion = {
   skeletonSweepMs: 1400,
   spring: { damping: 22, stiffness: 240, mass: 1 },
 } as const;
+
+/** Text over a picture or in a bar of fixed height grows less, so that it covers no content. */
+export const MAX_OVERLAY_FONT_SCALE = 1.3;

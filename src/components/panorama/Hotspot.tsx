@@ -2,6 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -64,7 +65,12 @@ function HotspotButton({ hotspot, camera, project }: HotspotButtonProps): ReactN
           </View>
         </View>
         <View className="rounded-tile bg-overlay px-2.5 py-1">
-          <Text variant="caption" numberOfLines={2} className="text-center">
+          <Text
+            variant="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            className="text-center"
+          >
             {hotspot.label}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { colors, getTint, type ColorName } from '@/theme/tokens';
+import { MAX_OVERLAY_FONT_SCALE, colors, getTint, type ColorName } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -23,7 +23,7 @@ export function Badge({ label, color = 'onSurface', icon, isOverImage }: BadgePr
       <Text
         variant="caption"
         color={color}
-        maxFontSizeMultiplier={isOverImage ? 1.3 : 2}
+        maxFontSizeMultiplier={isOverImage ? MAX_OVERLAY_FONT_SCALE : 2}
         className="shrink"
       >
         {label}

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 import { IconButton, type IconButtonVariant } from './IconButton';
 import { Text } from './Text';
 
@@ -41,7 +42,7 @@ export function NavigationBar({ title, isClose, trailing }: NavigationBarProps):
           role="heading"
           variant="heading3"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           className="flex-1 text-center"
         >
           {title}

@@ -13,6 +13,7 @@ import { Note } from '@/components/ui/Note';
 import { usePollingOptions } from '@/components/usePollingOptions';
 import { sizes } from '@/theme/tokens';
 import { ModerationCard } from './ModerationCard';
+import { QueueSkeleton } from './QueueSkeleton';
 
 export function QueueList({ queue }: { queue: ModerationQueue }): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function QueueList({ queue }: { queue: ModerationQueue }): ReactNode {
       data={query.data}
       keyExtractor={review => review.id}
       renderItem={({ item }) => <ModerationCard review={item} />}
+      skeleton={<QueueSkeleton />}
       emptyState={
         <EmptyState
           icon={ShieldCheck}

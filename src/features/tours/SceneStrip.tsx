@@ -7,6 +7,7 @@ import { MediaImage } from '@/components/MediaImage';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 import { useSceneTitle } from './useSceneTitle';
 
 const TILE_WIDTH = 102;
@@ -28,8 +29,10 @@ export function SceneStrip({
   const getTitle = useSceneTitle(scenes);
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const centeredOffset =
-    (scenes.indexOf(selectedScene) + 0.5) * TILE_WIDTH - useWindowDimensions().width / 2;
+  const { width, fontScale } = useWindowDimensions();
+  // A tile widens with its title, so that a long word still fits on one line.
+  const tileWidth = TILE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_OVERLAY_FONT_SCALE);
+  const centeredOffset = (scenes.indexOf(selectedScene) + 0.5) * tileWidth - width / 2;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(0, centeredOffset), animated: !isMotionReduced });
@@ -53,11 +56,11 @@ export function SceneStrip({
               aria-selected={isSelected}
               onPress={() => onSelect(scene.id)}
               className="gap-1"
-              style={{ width: TILE_WIDTH }}
+              style={{ width: tileWidth }}
             >
               <View
                 className={clsx(
-                  'self-start rounded-thumbnail border-2 p-0.5',
+                  'mr-0.5 rounded-thumbnail border-2 p-0.5',
                   isSelected ? 'border-accentLight' : 'border-transparent',
                 )}
               >
@@ -66,17 +69,17 @@ export function SceneStrip({
                     mediaKey={scene.panoramaKey}
                     size="thumbnail"
                     kind="tour"
-                    className="h-15.5 w-23 rounded-tile"
+                    className="h-15.5 w-full rounded-tile"
                   />
                 ) : (
-                  <Skeleton className="h-15.5 w-23 rounded-tile" />
+                  <Skeleton className="h-15.5 w-full rounded-tile" />
                 )}
               </View>
               <Text
                 variant="caption"
                 color={isSelected ? 'accentLight' : 'onSurface'}
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
                 className="px-1"
               >
                 {getTitle(scene)}

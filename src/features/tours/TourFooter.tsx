@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Switch } from '@/components/ui/Switch';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { PassThroughView } from './PassThroughView';
 import { SceneStrip } from './SceneStrip';
 import type { Gyroscope } from './useGyroscope';
@@ -13,12 +14,13 @@ interface TourFooterProps extends ComponentProps<typeof SceneStrip> {
 
 export function TourFooter({ gyroscope, ...stripProps }: TourFooterProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { scenes, selectedScene } = stripProps;
   const hasSeveralScenes = scenes.length > 1;
   return (
     <PassThroughView className="gap-3">
       <PassThroughView className="min-h-touchTarget flex-row flex-wrap items-center gap-2 px-screenMargin">
-        {hasSeveralScenes && (
+        {hasSeveralScenes && !hasLargeText && (
           <Badge
             isOverImage
             label={t('tours.scenePosition', {

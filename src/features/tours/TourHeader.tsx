@@ -11,6 +11,7 @@ import { BackButton } from '@/components/ui/NavigationBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocalize } from '@/i18n/localize';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 import { PassThroughView } from './PassThroughView';
 import { HeadingIndicator } from './HeadingIndicator';
 
@@ -31,10 +32,15 @@ export function TourHeader({ camera, scene, sceneTitle, venueName }: TourHeaderP
         <BackButton isClose variant="overlay" />
         <View className="pointer-events-none flex-1 items-start">
           <View className="min-h-touchTarget max-w-full justify-center rounded-control bg-overlayLight px-3 py-0.5">
-            <Text role="heading" variant="heading3" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="heading3"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            >
               {sceneTitle}
             </Text>
-            <Text variant="small" numberOfLines={1}>
+            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
               {shortenLongName(localize(venueName).text)}
             </Text>
           </View>

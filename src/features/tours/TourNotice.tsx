@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useSettingsStore } from '@/stores/settings';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 
 export function dismissTourHint(): void {
   if (!useSettingsStore.getState().hasSeenTourHint) {
@@ -37,7 +38,11 @@ function Notice({ icon, message, actionLabel, onAction }: NoticeProps): ReactNod
       )}
     >
       {!hasLargeText && <Icon icon={icon} size="large" color="accentLight" />}
-      <Text variant="smallMedium" className={clsx(!hasLargeText && 'flex-1')}>
+      <Text
+        variant="smallMedium"
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        className={clsx(!hasLargeText && 'flex-1')}
+      >
         {message}
       </Text>
       <TextButton label={actionLabel} onPress={onAction} />

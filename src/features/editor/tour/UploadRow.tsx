@@ -42,7 +42,9 @@ export function UploadRow({ upload, onRetry, onRemove }: UploadRowProps): ReactN
           </Text>
         ) : (
           <>
-            <Text variant="label">{t('editor.uploads.running')}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.3}>
+              {t('editor.uploads.running')}
+            </Text>
             <ProgressBar label={t('editor.uploads.running')} progress={progress} />
           </>
         )}
@@ -56,7 +58,12 @@ export function UploadRow({ upload, onRetry, onRemove }: UploadRowProps): ReactN
           onPress={onRetry}
         />
       ) : (
-        <Text variant="small" color="onSurfaceVariant" className="min-w-14 pr-3 text-right">
+        <Text
+          variant="small"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.3}
+          className="min-w-14 pr-3 text-right"
+        >
           {`${Math.round(progress * 100)}%`}
         </Text>
       )}
