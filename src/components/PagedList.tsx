@@ -3,6 +3,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { showErrorToast } from './errorMessages';
 import { LoadError } from './LoadError';
 import { ListSkeleton } from './ui/Skeleton';
@@ -59,18 +61,20 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // The default keeps the old first row in view, which hides rows added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // A skeleton that overflows a short screen has nothing to scroll to.
-      scrollEnabled={Boolean(query.data) || query.isError}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={query.hasNextPage ? renderNextPageState() : ListFooterComponent}
-      {...listProps}
-    />
+    <AfterFirstFrame fallback={<View className="flex-1" />}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        // The default keeps the old first row in view, which hides rows added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        // A skeleton that overflows a short screen has nothing to scroll to.
+        scrollEnabled={Boolean(query.data) || query.isError}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={query.hasNextPage ? renderNextPageState() : ListFooterComponent}
+        {...listProps}
+      />
+    </AfterFirstFrame>
   );
 }

@@ -13,7 +13,7 @@ import { useDistanceKm } from '@/components/useDistanceKm';
 import { useLocalize } from '@/i18n/localize';
 import { joinDetails, useFormat } from '@/i18n/useFormat';
 
-function RatingSummary({ venue }: { venue: VenueSummary }): ReactNode {
+function VenueRating({ venue }: { venue: VenueSummary }): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { formatDistance, formatRating } = useFormat();
@@ -48,7 +48,7 @@ export function VenueHeading({ venue }: { venue: VenueSummary }): ReactNode {
       <VenueTypeLabel type={venue.type} detail={t(`regions.${venue.region}`)} />
       <ContentText role="heading" value={venue.name} variant={getTitleVariant(name)} />
       <AfterFirstFrame>
-        <RatingSummary venue={venue} />
+        <VenueRating venue={venue} />
       </AfterFirstFrame>
     </View>
   );
