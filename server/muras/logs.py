@@ -7,12 +7,11 @@ import time
 import traceback
 
 import structlog
+from pydantic_core import to_json
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import ExcInfo, Processor
+from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
 
 from muras.error_handling import create_error_response
-
-logger = structlog.get_logger()
 
 
 def format_exception(exc_info: ExcInfo) -> str:
@@ -30,6 +29,10 @@ def format_exception(exc_info: ExcInfo) -> str:
     return "".join(lines)
 
 
+def render_json(_logger: WrappedLogger, _method_name: str, event: EventDict) -> bytes:
+    return to_json(event, ensure_ascii=True, fallback=repr)
+
+
 def configure_logging() -> None:
     """Format both structlog's events and the libraries' standard log records as JSON."""
     processors: list[Processor] = [
@@ -38,15 +41,16 @@ def configure_logging() -> None:
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.ExceptionRenderer(format_exception),
     ]
-    renderer = structlog.processors.JSONRenderer()
     structlog.configure(
-        processors=[*processors, renderer],
-        logger_factory=structlog.WriteLoggerFactory(),
+        processors=[*processors, render_json],
+        logger_factory=structlog.BytesLoggerFactory(),
         cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(
-        structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
+        structlog.stdlib.ProcessorFormatter(
+            processor=structlog.processors.JSONRenderer(), foreign_pre_chain=processors
+        )
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
 
@@ -59,6 +63,7 @@ class RequestLogMiddleware:
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
+        self._logger = structlog.get_logger().bind()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -83,7 +88,7 @@ class RequestLogMiddleware:
                 raise
             await create_error_response(exception)(scope, receive, send_with_request_id)
         finally:
-            logger.info(
+            self._logger.info(
                 "request",
                 method=scope["method"],
                 path=scope["path"],
