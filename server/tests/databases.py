@@ -5,6 +5,7 @@ from uuid import uuid4
 from sqlalchemy import NullPool, create_engine, make_url, text
 
 from muras.database import create_driver_url
+from muras.migration import open_connection
 from muras.orm import Base
 
 ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
@@ -40,3 +41,11 @@ def delete_all_rows(engine):
         for table in reversed(Base.metadata.sorted_tables):
             if table.name != "catalog_revision":
                 connection.execute(table.delete())
+
+
+def read_rows(database_url):
+    with open_connection(database_url) as connection:
+        return {
+            name: connection.execute(table.select().order_by(*table.primary_key)).all()
+            for name, table in Base.metadata.tables.items()
+        }

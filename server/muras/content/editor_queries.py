@@ -4,7 +4,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import User
@@ -50,15 +50,26 @@ async def fetch_editor_record(
 
 
 def is_untranslated(kind: ContentKind[RecordT]) -> ColumnElement[bool]:
-    return func.cardinality(kind.model.missing_languages) > 0
+    # Unlike `cardinality() > 0` or `<>`, this comparison can use an index and statistics.
+    return kind.model.missing_languages > []
+
+
+def contains_word(search_text: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
+    return or_(*(search_text.contains(form, autoescape=True) for form in list_word_forms(word)))
+
+
+def build_word_filter(kind: ContentKind[RecordT], word: str) -> ColumnElement[bool]:
+    is_match = contains_word(kind.search_text, word)
+    if kind.searched_venue_id is None:
+        return is_match
+    # A subquery tests each venue once, where a join would test it for each of its records.
+    venue_ids = select(Venue.id).where(contains_word(Venue.search_text, word)).correlate(None)
+    return is_match | kind.searched_venue_id.in_(venue_ids)
 
 
 def build_filters(kind: ContentKind[RecordT], query: EditorListQuery) -> list[ColumnElement[bool]]:
     model = kind.model
-    filters = [
-        or_(*(kind.search_text.contains(form, autoescape=True) for form in list_word_forms(word)))
-        for word in split_words(query.q)
-    ]
+    filters = [build_word_filter(kind, word) for word in split_words(query.q)]
     if query.status:
         filters.append(model.status == query.status.value)
     if query.missing_language == "any":

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, FromClause, SQLColumnExpression, join, outerjoin, select
 
@@ -27,6 +28,8 @@ class ContentKind(Generic[RecordT]):
     search_text: SQLColumnExpression[str]
     list_columns: dict[str, SQLColumnExpression[Any]]
     detail_columns: dict[str, SQLColumnExpression[Any]] = field(default_factory=dict)
+    # With this column, a search also matches the names of the venue that it refers to.
+    searched_venue_id: SQLColumnExpression[UUID] | None = None
 
 
 VENUES = ContentKind(
@@ -46,7 +49,8 @@ EVENTS = ContentKind(
     joined_with_venue=join(Event, Venue),
     is_public=visibility.IS_PUBLIC_EVENT,
     image_type=ImageType.PHOTO,
-    search_text=Event.search_text + " " + Venue.search_text,
+    search_text=Event.search_text,
+    searched_venue_id=Event.venue_id,
     list_columns={
         "title": Event.title,
         "cover_key": Event.poster_key,

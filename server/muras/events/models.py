@@ -32,6 +32,8 @@ class Event(Base):
         Index(None, "venue_id", "starts_at", "ends_at", "category", "is_free"),
         Index("ix_events_duration", text("(ends_at - starts_at)")),
         Index(None, "updated_at", "id"),
+        # The editor's counts, and filters that few events match, read this instead of the table.
+        Index(None, "missing_languages", "status"),
     )
 
     id: Mapped[UuidPrimaryKey]

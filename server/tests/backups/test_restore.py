@@ -6,17 +6,9 @@ from muras.app import create_app
 from muras.backups.restoring import restore_backup
 from muras.errors import StartupError
 from muras.migration import apply_migrations, open_connection
-from muras.orm import Base
+from tests.databases import read_rows
 from tests.factories.venues import build_venue_body
 from tests.processes import run_command
-
-
-def read_rows(database_url):
-    with open_connection(database_url) as connection:
-        return {
-            name: connection.execute(table.select().order_by(*table.primary_key)).all()
-            for name, table in Base.metadata.tables.items()
-        }
 
 
 def read_files(directory):

@@ -59,6 +59,15 @@ def test_record_is_found_by_the_name_of_its_venue(collection, post_record, get_l
     assert list_ids(get_list(collection, q="бурана")) == [record["id"]]
 
 
+def test_event_is_found_by_words_of_its_title_and_its_venue_together(post_record, get_list):
+    venue = post_record("venues", name=build_text("Бурана"))
+    event = post_record("events", venueId=venue["id"], title=build_text("Концерт"))
+    post_record("events", venueId=venue["id"], title=build_text("Выставка"))
+    post_record("events", title=build_text("Концерт"))
+
+    assert list_ids(get_list("events", q="концерт бурана")) == [event["id"]]
+
+
 @pytest.mark.parametrize(
     ("language", "expected"),
     [("ru", []), ("ky", ["No hours"]), ("en", ["No name"]), ("any", ["No hours", "No name"])],
