@@ -28,7 +28,7 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     async with open_database(settings) as database, run_realtime(app, settings.redis_url):
         app.state.database = database
-        app.state.catalog_cache = CatalogCache(database.read_engine)
+        app.state.catalog_cache = CatalogCache(database.reader)
         yield
 
 

@@ -1,9 +1,9 @@
 from typing import Literal
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 from sqlalchemy import select
 
-from muras.database import ReadConnection
+from muras.database import get_reader
 from muras.schemas import Schema
 
 router = APIRouter(tags=["health"])
@@ -14,8 +14,8 @@ class Health(Schema):
 
 
 @router.get("/health")
-async def get_health(connection: ReadConnection, response: Response) -> Health:
+async def get_health(request: Request, response: Response) -> Health:
     """Answer 200 while PostgreSQL does. Visitors can use the API without Redis."""
-    await connection.execute(select(1))
+    await get_reader(request).execute(select(1))
     response.headers["Cache-Control"] = "no-store"
     return Health(status="ok")

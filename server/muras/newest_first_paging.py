@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import Select, bindparam, tuple_
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from muras.paging import Page, PageQuery, decode_cursor, split_page
@@ -44,13 +44,13 @@ def build_page_parameters(query: PageQuery) -> dict[str, object]:
 
 
 async def fetch_page(
-    connection: AsyncConnection | AsyncSession,
+    session: AsyncSession,
     page_type: type[PageT],
     statement: AnySelect,
     query: PageQuery,
     **parameters: object,
 ) -> PageT:
-    result = await connection.execute(statement, {**parameters, **build_page_parameters(query)})
+    result = await session.execute(statement, {**parameters, **build_page_parameters(query)})
     rows, next_cursor = split_page(result.all(), query.limit, lambda row: (row.created_at, row.id))
     column_names = tuple(result.keys())
     items = [dict(zip(column_names, row, strict=True)) for row in rows]

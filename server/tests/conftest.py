@@ -129,7 +129,7 @@ def clock(time_machine):
 def record_queries(client):
     """`with record_queries() as queries:` collects the SQL statements that the API runs."""
     database = client.app.state.database
-    engines = [database.engine.sync_engine, database.read_engine.sync_engine]
+    engines = [database.engine.sync_engine, database.reader.engine.sync_engine]
 
     @contextmanager
     def record():

@@ -13,7 +13,7 @@ from muras.accounts.sessions import (
     authenticate,
     find_viewer,
 )
-from muras.database import DatabaseSession, ReadConnection
+from muras.database import DatabaseSession, get_reader
 from muras.errors import ApplicationError, ErrorCode
 from muras.settings import CurrentSettings, get_settings
 
@@ -48,13 +48,10 @@ async def get_current_editor(user: CurrentUser) -> User:
 CurrentEditor = Annotated[User, Depends(get_current_editor)]
 
 
-async def get_optional_viewer(request: Request, connection: ReadConnection) -> Viewer | None:
+async def get_optional_viewer(request: Request) -> Viewer | None:
     """A stale token reads as a guest, so that it never blocks a public screen."""
     # As a dependency, the scheme would make OpenAPI describe a public route as protected.
     bearer = await bearer_scheme(request)
     if bearer is None:
         return None
-    return await find_viewer(connection, await get_settings(request), bearer.credentials)
-
-
-OptionalViewer = Annotated[Viewer | None, Depends(get_optional_viewer)]
+    return await find_viewer(get_reader(request), await get_settings(request), bearer.credentials)

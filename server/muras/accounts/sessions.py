@@ -3,12 +3,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import Role, User, UserSession
 from muras.accounts.tokens import TokenKind, decode_token, encode_token
 from muras.clock import get_current_time
 from muras.errors import ApplicationError, ErrorCode
+from muras.reader import Reader
 from muras.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=180)
@@ -58,9 +59,9 @@ async def authenticate(session: AsyncSession, settings: Settings, token: str) ->
     raise UnauthenticatedError
 
 
-async def find_viewer(connection: AsyncConnection, settings: Settings, token: str) -> Viewer | None:
+async def find_viewer(reader: Reader, settings: Settings, token: str) -> Viewer | None:
     if session_id := decode_token(settings, TokenKind.SESSION, token):
-        result = await connection.execute(SELECT_VIEWER, {"session_id": UUID(session_id)})
+        result = await reader.execute(SELECT_VIEWER, {"session_id": UUID(session_id)})
         if row := result.first():
             return Viewer(*row)
     return None

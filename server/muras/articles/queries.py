@@ -6,13 +6,13 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, and_, func, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.articles import schemas
 from muras.articles.models import Article
 from muras.content.visibility import IS_PUBLIC_ARTICLE, IS_PUBLIC_VENUE
 from muras.errors import NotFoundError
 from muras.paging import decode_cursor, split_page
+from muras.reader import Reader
 from muras.schemas import Instant
 from muras.venues.models import Venue
 from muras.venues.queries import SUMMARY_COLUMNS
@@ -49,15 +49,13 @@ def add_lead(columns: Mapping[str, Any]) -> dict[str, Any]:
     return {**columns, "lead": lead}
 
 
-async def list_articles(
-    connection: AsyncConnection, query: schemas.ArticleQuery
-) -> schemas.ArticlePage:
+async def list_articles(reader: Reader, query: schemas.ArticleQuery) -> schemas.ArticlePage:
     statement = SELECT_PUBLIC_ARTICLES.limit(query.limit + 1)
     if query.section:
         statement = statement.where(Article.section == query.section)
     if query.cursor:
         statement = statement.where(tuple_(*SORT_KEY) > decode_cursor(query.cursor, CURSOR_TYPE))
-    result = await connection.execute(statement)
+    result = await reader.execute(statement)
     rows, next_cursor = split_page(
         result.all(), query.limit, lambda row: (row.sort_year, row.created_at, row.id)
     )
@@ -65,13 +63,11 @@ async def list_articles(
     return schemas.ArticlePage(items=items, next_cursor=next_cursor)
 
 
-async def fetch_articles(
-    connection: AsyncConnection, condition: ColumnElement[bool]
-) -> list[schemas.Article]:
-    rows = (await connection.execute(SELECT_PUBLIC_ARTICLES.where(condition))).all()
+async def fetch_articles(reader: Reader, condition: ColumnElement[bool]) -> list[schemas.Article]:
+    rows = (await reader.execute(SELECT_PUBLIC_ARTICLES.where(condition))).all()
     venues = {}
     if venue_ids := {row.venue_id for row in rows if row.venue_id}:
-        result = await connection.execute(select(*SUMMARY_COLUMNS).where(Venue.id.in_(venue_ids)))
+        result = await reader.execute(select(*SUMMARY_COLUMNS).where(Venue.id.in_(venue_ids)))
         venues = {venue.id: venue._asdict() for venue in result}
     return [
         schemas.Article.model_validate(
@@ -81,8 +77,8 @@ async def fetch_articles(
     ]
 
 
-async def fetch_article(connection: AsyncConnection, article_id: UUID) -> schemas.Article:
-    articles = await fetch_articles(connection, Article.id == article_id)
+async def fetch_article(reader: Reader, article_id: UUID) -> schemas.Article:
+    articles = await fetch_articles(reader, Article.id == article_id)
     if not articles:
         raise NotFoundError("article", article_id)
     return articles[0]

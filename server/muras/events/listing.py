@@ -9,7 +9,6 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Double,
-    Select,
     bindparam,
     func,
     null,
@@ -17,7 +16,6 @@ from sqlalchemy import (
     tuple_,
     union_all,
 )
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.content.visibility import IS_PUBLIC_EVENT
 from muras.events.distance import BOX_BRANCHES, DISTANCE_KM, IS_WITHIN_RADIUS, get_bounding_box
@@ -25,8 +23,9 @@ from muras.events.filters import EventQuery, resolve_time_range
 from muras.events.models import Event
 from muras.events.queries import EVENT_COLUMNS, build_venue_column
 from muras.events.schemas import EventPage, EventSummary
-from muras.json_rows import select_as_json
+from muras.json_queries import JsonQuery, select_as_json_array
 from muras.paging import decode_cursor, split_page
+from muras.reader import Reader
 from muras.schemas import Instant
 from muras.venues.models import Venue
 
@@ -58,7 +57,7 @@ def list_cursor_filters(*, has_location: bool) -> list[ColumnElement[bool]]:
 
 
 @cache
-def build_statement(parameter_names: frozenset[str]) -> Select[str]:
+def build_json_query(parameter_names: frozenset[str]) -> JsonQuery[list[EventSummary]]:
     """Building a statement costs more than running it, so each combination is built once."""
     has_location = "lat" in parameter_names
     distance = (DISTANCE_KM if has_location else null()).label("distance_km")
@@ -79,9 +78,10 @@ def build_statement(parameter_names: frozenset[str]) -> Select[str]:
         .order_by(Event.starts_at, *([distance] if has_location else []), Event.id)
         .limit(bindparam("row_limit"))
     )
-    if "radius_km" in parameter_names:
-        return select_as_json(union_all(*map(page.where, BOX_BRANCHES)))
-    return select_as_json(page)
+    statement = (
+        union_all(*map(page.where, BOX_BRANCHES)) if "radius_km" in parameter_names else page
+    )
+    return JsonQuery(select_as_json_array(statement), list[EventSummary])
 
 
 def build_parameters(query: EventQuery, now: datetime) -> dict[str, object]:
@@ -110,9 +110,8 @@ def get_sort_key(event: EventSummary) -> tuple[object, ...]:
     return event.starts_at, event.distance_km or 0, event.id
 
 
-async def list_events(connection: AsyncConnection, query: EventQuery, now: datetime) -> EventPage:
+async def list_events(reader: Reader, query: EventQuery, now: datetime) -> EventPage:
     parameters = build_parameters(query, now)
-    rows = await connection.scalars(build_statement(frozenset(parameters)), parameters)
-    events = [EventSummary.model_validate_json(row) for row in rows.all()]
+    events = await build_json_query(frozenset(parameters)).fetch(reader, parameters) or []
     items, next_cursor = split_page(events, query.limit, get_sort_key)
     return EventPage(items=list(items), next_cursor=next_cursor)

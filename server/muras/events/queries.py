@@ -4,13 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Label, SQLColumnExpression, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.content.visibility import IS_PUBLIC_EVENT
 from muras.errors import NotFoundError
 from muras.events import schemas
 from muras.events.models import Event
-from muras.json_rows import select_as_json
+from muras.json_queries import JsonQuery, select_as_json
+from muras.reader import Reader
 from muras.venues.models import Venue
 
 EVENT_COLUMNS = (
@@ -40,7 +40,7 @@ def build_venue_column(**more_fields: SQLColumnExpression[Any]) -> Label[Any]:
     return func.json_build_object(*arguments).label("venue")
 
 
-SELECT_EVENT_JSON = select_as_json(
+SELECT_EVENT = (
     select(*EVENT_COLUMNS, Event.description, Event.ticket_url, Event.age_limit)
     .add_columns(
         build_venue_column(type=Venue.type, address=Venue.address, cover_key=Venue.photo_keys[1])
@@ -48,10 +48,11 @@ SELECT_EVENT_JSON = select_as_json(
     .join_from(Event, Venue)
     .where(IS_PUBLIC_EVENT, Event.id == bindparam("event_id"))
 )
+EVENT_QUERY = JsonQuery(select_as_json(SELECT_EVENT), schemas.Event)
 
 
-async def fetch_event(connection: AsyncConnection, event_id: UUID) -> schemas.Event:
-    event_json = await connection.scalar(SELECT_EVENT_JSON, {"event_id": event_id})
-    if event_json is None:
+async def fetch_event(reader: Reader, event_id: UUID) -> schemas.Event:
+    event = await EVENT_QUERY.fetch(reader, {"event_id": event_id})
+    if event is None:
         raise NotFoundError("event", event_id)
-    return schemas.Event.model_validate_json(event_json)
+    return event

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request
 
 from muras.clock import get_current_time
-from muras.database import ReadConnection
+from muras.database import get_reader
 from muras.events import listing
 from muras.events.filters import EventQuery
 from muras.events.queries import fetch_event
@@ -13,12 +13,12 @@ router = APIRouter(prefix="/events", tags=["events"])
 
 
 @router.get("", openapi_extra=describe_query(EventQuery))
-async def list_events(request: Request, connection: ReadConnection) -> EventPage:
+async def list_events(request: Request) -> EventPage:
     """Events that overlap the range and have not ended, by start and then by distance."""
     query = parse_query(request, EventQuery)
-    return await listing.list_events(connection, query, get_current_time())
+    return await listing.list_events(get_reader(request), query, get_current_time())
 
 
 @router.get("/{id}")
-async def get_event(event_id: PathId, connection: ReadConnection) -> Event:
-    return await fetch_event(connection, event_id)
+async def get_event(event_id: PathId, request: Request) -> Event:
+    return await fetch_event(get_reader(request), event_id)

@@ -1,11 +1,11 @@
 from sqlalchemy import bindparam, exists, select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.accounts.models import Role
 from muras.accounts.sessions import Viewer
 from muras.errors import NotFoundError
 from muras.media.models import Media
 from muras.media.references import IS_PHOTO_OF_REVIEW
+from muras.reader import Reader
 from muras.reviews.models import Review, ReviewStatus
 
 SELECT_ACCESS = select(
@@ -14,12 +14,12 @@ SELECT_ACCESS = select(
 ).where(Media.key == bindparam("key"))
 
 
-async def check_media_access(connection: AsyncConnection, key: str, viewer: Viewer | None) -> bool:
+async def check_media_access(reader: Reader, key: str, viewer: Viewer | None) -> bool:
     """Raise `not_found` unless `viewer` may read the image. Return whether guests may too.
 
     The photos of a hidden review are for editors and the author only.
     """
-    media = (await connection.execute(SELECT_ACCESS, {"key": key})).first()
+    media = (await reader.execute(SELECT_ACCESS, {"key": key})).first()
     if media and not media.is_hidden:
         return True
     if media and viewer and (viewer.role == Role.EDITOR or viewer.id == media.owner_id):

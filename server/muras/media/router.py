@@ -1,12 +1,12 @@
 from typing import Annotated
 
 import aiofiles.os
-from fastapi import APIRouter, Depends, Form, UploadFile
+from fastapi import APIRouter, Depends, Form, Request, UploadFile
 from fastapi.responses import StreamingResponse
 
-from muras.accounts.dependencies import CurrentUser, OptionalViewer
+from muras.accounts.dependencies import CurrentUser, get_optional_viewer
 from muras.body_limit import MAX_UPLOAD_BYTES
-from muras.database import DatabaseSession, ReadConnection
+from muras.database import DatabaseSession, get_reader
 from muras.errors import ApplicationError, ErrorCode, NotFoundError
 from muras.media.access import check_media_access
 from muras.media.models import ImageType, MediaSize
@@ -26,14 +26,11 @@ JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}
 
 @router.get("/{key}", response_class=StreamingResponse, responses={200: {"content": JPEG_CONTENT}})
 async def get_media(
-    key: MediaKey,
-    viewer: OptionalViewer,
-    connection: ReadConnection,
-    settings: CurrentSettings,
-    size: MediaSize = MediaSize.FULL,
+    key: MediaKey, request: Request, settings: CurrentSettings, size: MediaSize = MediaSize.FULL
 ) -> StreamingResponse:
     """The photos of a hidden review need the token of an editor or of their author."""
-    is_public = await check_media_access(connection, key, viewer)
+    viewer = await get_optional_viewer(request)
+    is_public = await check_media_access(get_reader(request), key, viewer)
     path = get_file_path(settings.media_directory, key, size)
     try:
         byte_count = await aiofiles.os.path.getsize(path)

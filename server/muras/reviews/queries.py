@@ -3,14 +3,15 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from muras.accounts.models import User
 from muras.accounts.sessions import Viewer
 from muras.content.visibility import IS_PUBLIC_VENUE
-from muras.json_rows import select_as_json
+from muras.json_queries import JsonQuery, select_as_json_array
 from muras.newest_first_paging import build_page_parameters, fetch_page, order_newest_first
 from muras.paging import PageQuery, split_page
+from muras.reader import Reader
 from muras.reviews import schemas
 from muras.reviews.models import Review, ReviewStatus, UserBlock
 from muras.venues.models import Venue
@@ -31,8 +32,10 @@ SELECT_VENUE_REVIEWS = SELECT_REVIEWS_BY_DATE.where(
 IS_AUTHOR_BLOCKED = exists().where(
     UserBlock.blocker_id == bindparam("viewer_id"), UserBlock.blocked_id == Review.user_id
 )
-SELECT_VENUE_REVIEWS_JSON = select_as_json(SELECT_VENUE_REVIEWS)
-SELECT_UNBLOCKED_VENUE_REVIEWS_JSON = select_as_json(SELECT_VENUE_REVIEWS.where(~IS_AUTHOR_BLOCKED))
+GUEST_REVIEWS_QUERY = JsonQuery(select_as_json_array(SELECT_VENUE_REVIEWS), list[schemas.Review])
+VIEWER_REVIEWS_QUERY = JsonQuery(
+    select_as_json_array(SELECT_VENUE_REVIEWS.where(~IS_AUTHOR_BLOCKED)), list[schemas.Review]
+)
 SELECT_OWN_REVIEWS = SELECT_REVIEWS_BY_DATE.add_columns(
     VENUE_SUMMARY, IS_PUBLIC_VENUE.label("is_venue_available")
 ).where(Review.user_id == bindparam("user_id"), IS_LISTED_VENUE)
@@ -44,15 +47,16 @@ async def fetch_review(session: AsyncSession, review_id: UUID) -> schemas.Review
 
 
 async def list_venue_reviews(
-    connection: AsyncConnection, venue_id: UUID, query: PageQuery, viewer: Viewer | None
+    reader: Reader, venue_id: UUID, query: PageQuery, viewer: Viewer | None
 ) -> schemas.ReviewPage:
-    rows = await connection.scalars(
-        SELECT_UNBLOCKED_VENUE_REVIEWS_JSON if viewer else SELECT_VENUE_REVIEWS_JSON,
-        {"venue_id": venue_id, "viewer_id": viewer and viewer.id, **build_page_parameters(query)},
-    )
-    reviews = [schemas.Review.model_validate_json(row) for row in rows.all()]
-    if not reviews:
-        await check_venue_published(connection, venue_id)
+    parameters = {"venue_id": venue_id, **build_page_parameters(query)}
+    if viewer:
+        reviews = await VIEWER_REVIEWS_QUERY.fetch(reader, {**parameters, "viewer_id": viewer.id})
+    else:
+        reviews = await GUEST_REVIEWS_QUERY.fetch(reader, parameters)
+    if reviews is None:
+        await check_venue_published(reader, venue_id)
+        return schemas.ReviewPage(items=[], next_cursor=None)
     items, next_cursor = split_page(reviews, query.limit, lambda item: (item.created_at, item.id))
     return schemas.ReviewPage(items=list(items), next_cursor=next_cursor)
 

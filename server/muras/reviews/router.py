@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Request
 
-from muras.accounts.dependencies import CurrentUser, OptionalViewer
-from muras.database import DatabaseSession, ReadConnection
+from muras.accounts.dependencies import CurrentUser, get_optional_viewer
+from muras.database import DatabaseSession, get_reader
 from muras.paging import PageQuery
 from muras.parameters import PathId
 from muras.query_parsing import describe_query, parse_query
@@ -26,15 +26,11 @@ BlockedUserId = Annotated[UUID, Path(alias="userId")]
 
 
 @router.get("/venues/{id}/reviews", openapi_extra=describe_query(PageQuery))
-async def list_venue_reviews(
-    venue_id: PathId,
-    request: Request,
-    viewer: OptionalViewer,
-    connection: ReadConnection,
-) -> ReviewPage:
+async def list_venue_reviews(venue_id: PathId, request: Request) -> ReviewPage:
     """Newest first. With a valid token, the authors whom the user blocked are left out."""
     query = parse_query(request, PageQuery)
-    return await queries.list_venue_reviews(connection, venue_id, query, viewer)
+    viewer = await get_optional_viewer(request)
+    return await queries.list_venue_reviews(get_reader(request), venue_id, query, viewer)
 
 
 @router.post("/venues/{id}/reviews", status_code=201)

@@ -3,10 +3,10 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.content.visibility import IS_PUBLIC_TOUR
 from muras.errors import NotFoundError
+from muras.reader import Reader
 from muras.tours import schemas
 from muras.tours.models import Tour
 from muras.venues.models import Venue
@@ -18,8 +18,8 @@ SELECT_PUBLIC_TOURS = (
 )
 
 
-async def fetch_tour(connection: AsyncConnection, tour_id: UUID) -> schemas.Tour:
-    row = (await connection.execute(SELECT_PUBLIC_TOURS.where(Tour.id == tour_id))).first()
+async def fetch_tour(reader: Reader, tour_id: UUID) -> schemas.Tour:
+    row = (await reader.execute(SELECT_PUBLIC_TOURS.where(Tour.id == tour_id))).first()
     if row is None:
         raise NotFoundError("tour", tour_id)
     return schemas.Tour.model_validate(row._asdict())

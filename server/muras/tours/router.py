@@ -1,6 +1,6 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from muras.database import ReadConnection
+from muras.database import get_reader
 from muras.parameters import PathId
 from muras.tours.queries import fetch_tour
 from muras.tours.schemas import Tour
@@ -9,5 +9,5 @@ router = APIRouter(prefix="/tours", tags=["tours"])
 
 
 @router.get("/{id}")
-async def get_tour(tour_id: PathId, connection: ReadConnection) -> Tour:
-    return await fetch_tour(connection, tour_id)
+async def get_tour(tour_id: PathId, request: Request) -> Tour:
+    return await fetch_tour(get_reader(request), tour_id)

@@ -1,9 +1,6 @@
-"""All published venues at one revision, ready to be sent and searched."""
+"""All published venues, ready to be sent and searched, and updated one venue at a time."""
 
-import gzip
-import hashlib
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Mapping
 from itertools import islice
 from typing import NamedTuple
 
@@ -11,6 +8,7 @@ from pydantic import Field
 from pydantic_core import to_json
 
 from muras.content.inputs import list_translations
+from muras.venues.catalog_body import CatalogBody, build_catalog_body
 from muras.venues.models import Region, VenueType
 from muras.venues.schemas import VenueSearchQuery, VenueSummary
 from muras.venues.search_index import SearchIndex
@@ -18,27 +16,26 @@ from muras.venues.search_index import SearchIndex
 
 class CatalogVenue(VenueSummary):
     search_aliases: list[str] = Field(exclude=True)
+    row_version: str = Field(exclude=True)
 
 
 class CatalogEntry(NamedTuple):
     """A `VenueSummary` is kept as JSON, which takes a fifth of the model's memory."""
 
+    row_version: str
     type: VenueType
     region: Region
     json: bytes
 
 
-@dataclass(frozen=True)
 class Catalog:
-    revision: int
-    entries: list[CatalogEntry]
-    search_index: SearchIndex
-    body: bytes
-    gzip_body: bytes
-    etag: str
+    def __init__(self) -> None:
+        self.body: CatalogBody = build_catalog_body([], {})
+        self.entries: dict[str, CatalogEntry] = {}
+        self._search_index = SearchIndex()
 
     def search_venues(self, query: VenueSearchQuery) -> list[VenueSummary]:
-        entries = (self.entries[index] for index in self.search_index.find_documents(query.q))
+        entries = (self.entries[key] for key in self._search_index.find_documents(query.q))
         matches = (
             VenueSummary.model_validate_json(entry.json)
             for entry in entries
@@ -46,25 +43,24 @@ class Catalog:
         )
         return list(islice(matches, query.limit))
 
+    def list_changed_ids(self, row_versions: Mapping[str, str]) -> list[str]:
+        """Return the ids in `row_versions` that are missing here or have another version."""
+        return [
+            venue_id
+            for venue_id, row_version in row_versions.items()
+            if venue_id not in self.entries or self.entries[venue_id].row_version != row_version
+        ]
 
-def build_catalog(
-    revision: int, json_rows: Sequence[str], previous_index: SearchIndex | None
-) -> Catalog:
-    entries, documents = [], []
-    for venue in map(CatalogVenue.model_validate_json, json_rows):
-        entries.append(CatalogEntry(venue.type, venue.region, to_json(venue)))
-        documents.append([*list_translations(venue.name), *venue.search_aliases])
-    body = b'{"items":[%b],"nextCursor":null}' % b",".join(entry.json for entry in entries)
-    # Most revisions come from reviews, which change a rating but no name.
-    if previous_index and previous_index.documents == documents:
-        search_index = previous_index
-    else:
-        search_index = SearchIndex(documents)
-    return Catalog(
-        revision=revision,
-        entries=entries,
-        search_index=search_index,
-        body=body,
-        gzip_body=gzip.compress(body, compresslevel=6),
-        etag=f'W/"{hashlib.sha256(body).hexdigest()[:32]}"',
-    )
+    def put_venue(self, venue: CatalogVenue) -> None:
+        venue_id = str(venue.id)
+        terms = (*list_translations(venue.name), *venue.search_aliases)
+        self._search_index.put_document(venue_id, terms)
+        entry = CatalogEntry(venue.row_version, venue.type, venue.region, to_json(venue))
+        self.entries[venue_id] = entry
+
+    def remove_venue(self, venue_id: str) -> None:
+        self._search_index.remove_document(venue_id)
+        self.entries.pop(venue_id, None)
+
+    def list_items(self, venue_ids: Iterable[str]) -> list[bytes]:
+        return [self.entries[venue_id].json for venue_id in venue_ids if venue_id in self.entries]

@@ -2,65 +2,49 @@ import asyncio
 from itertools import count
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncEngine
 
-from muras.content.visibility import IS_PUBLIC_VENUE
-from muras.database import POOL_TIMEOUT_SECONDS
-from muras.errors import ApplicationError, ErrorCode
-from muras.json_rows import select_as_json
-from muras.venues.catalog import Catalog, build_catalog
-from muras.venues.models import CatalogRevision, Venue
-from muras.venues.queries import SUMMARY_COLUMNS
+from muras.reader import Reader, acquire_with_timeout
+from muras.venues.catalog import Catalog
+from muras.venues.catalog_refresh import refresh_catalog
+from muras.venues.models import CatalogRevision
 
 SELECT_REVISION = select(CatalogRevision.transaction_id)
-SELECT_VENUES_JSON = select_as_json(
-    select(*SUMMARY_COLUMNS, Venue.search_aliases)
-    .where(IS_PUBLIC_VENUE)
-    .order_by(Venue.created_at, Venue.id)
-)
 
 
 class CatalogCache:
-    """Keeps one catalog, and never returns it after any process has committed a change.
+    """Keeps one catalog, and never returns it without the changes that any process has committed.
 
     Every caller waits for a read of the revision that began after its call. Callers that wait
     together share that read, so concurrent requests cost a few queries.
     """
 
-    def __init__(self, engine: AsyncEngine) -> None:
-        self._engine = engine
+    def __init__(self, reader: Reader) -> None:
+        self._reader = reader
         self._lock = asyncio.Lock()
         self._sequence = count()
-        self._refresh_number = -1
-        self._catalog: Catalog | None = None
+        self._check_number = -1
+        self._revision: int | None = None
+        self._catalog = Catalog()
 
     async def get_catalog(self) -> Catalog:
+        """Use the result before the next `await`, during which another caller may update it."""
         call_number = next(self._sequence)
-        await self._acquire_lock()
+        # The read has the driver's timeout: cancelling it would wait for PostgreSQL to agree.
+        await acquire_with_timeout(self._lock)
         try:
-            if self._catalog is None or self._refresh_number < call_number:
-                refresh_number = next(self._sequence)
-                self._catalog = await self._load_catalog()
-                self._refresh_number = refresh_number
+            if self._revision is None or self._check_number < call_number:
+                check_number = next(self._sequence)
+                await self._check_revision()
+                self._check_number = check_number
             return self._catalog
         finally:
             self._lock.release()
 
-    async def _acquire_lock(self) -> None:
-        # The read has the driver's timeout: cancelling it would wait for PostgreSQL to agree.
-        try:
-            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
-                await self._lock.acquire()
-        except TimeoutError:
-            message = f"The catalog was not read within {POOL_TIMEOUT_SECONDS} seconds"
-            raise ApplicationError(ErrorCode.SERVICE_UNAVAILABLE, message) from None
-
-    async def _load_catalog(self) -> Catalog:
-        async with self._engine.connect() as connection:
-            # Read first, so that the rows are never older than the revision that labels them.
-            revision = (await connection.execute(SELECT_REVISION)).scalar_one()
-            if self._catalog and self._catalog.revision == revision:
-                return self._catalog
-            rows = (await connection.scalars(SELECT_VENUES_JSON)).all()
-        previous_index = self._catalog.search_index if self._catalog else None
-        return await asyncio.to_thread(build_catalog, revision, rows, previous_index)
+    async def _check_revision(self) -> None:
+        # Read first, so that the rows are never older than the revision that labels them.
+        revision = (await self._reader.execute(SELECT_REVISION)).scalar_one()
+        if revision != self._revision:
+            # A refresh that fails midway leaves a catalog that matches no revision.
+            self._revision = None
+            await refresh_catalog(self._reader, self._catalog)
+            self._revision = revision

@@ -3,16 +3,17 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from muras.content.visibility import IS_PUBLIC_TOUR, IS_PUBLIC_VENUE
 from muras.errors import NotFoundError
-from muras.json_rows import select_as_json
+from muras.json_queries import JsonQuery, select_as_json
+from muras.reader import Reader
 from muras.tours.models import Tour
 from muras.venues import schemas
 from muras.venues.models import Venue
 
 SELECT_TOUR_ID = select(Tour.id).where(Tour.venue_id == Venue.id, IS_PUBLIC_TOUR).correlate(Venue)
+HAS_TOUR = SELECT_TOUR_ID.exists()
 
 # Named after the fields of `VenueSummary`.
 SUMMARY_COLUMNS = (
@@ -25,7 +26,7 @@ SUMMARY_COLUMNS = (
     Venue.photo_keys[1].label("cover_key"),
     Venue.rating_avg,
     Venue.review_count,
-    SELECT_TOUR_ID.exists().label("has_tour"),
+    HAS_TOUR.label("has_tour"),
 )
 
 SELECT_PUBLIC_VENUES = select(
@@ -42,11 +43,13 @@ SELECT_PUBLIC_VENUES = select(
     Venue.updated_at,
 ).where(IS_PUBLIC_VENUE)
 
-SELECT_VENUE_JSON = select_as_json(SELECT_PUBLIC_VENUES.where(Venue.id == bindparam("venue_id")))
+VENUE_QUERY = JsonQuery(
+    select_as_json(SELECT_PUBLIC_VENUES.where(Venue.id == bindparam("venue_id"))), schemas.Venue
+)
 
 
-async def fetch_venue(connection: AsyncConnection, venue_id: UUID) -> schemas.Venue:
-    venue_json = await connection.scalar(SELECT_VENUE_JSON, {"venue_id": venue_id})
-    if venue_json is None:
+async def fetch_venue(reader: Reader, venue_id: UUID) -> schemas.Venue:
+    venue = await VENUE_QUERY.fetch(reader, {"venue_id": venue_id})
+    if venue is None:
         raise NotFoundError("venue", venue_id)
-    return schemas.Venue.model_validate_json(venue_json)
+    return venue

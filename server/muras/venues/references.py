@@ -4,12 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
 from muras.content.models import ContentStatus
 from muras.content.visibility import IS_PUBLIC_VENUE
 from muras.errors import NotFoundError
+from muras.reader import Reader
 from muras.venues.models import Venue
 from muras.venues.queries import SUMMARY_COLUMNS
 
@@ -20,6 +21,6 @@ IS_LISTED_VENUE = Venue.status != ContentStatus.DRAFT
 SELECT_PUBLIC_VENUE_ID = select(Venue.id).where(Venue.id == bindparam("venue_id"), IS_PUBLIC_VENUE)
 
 
-async def check_venue_published(connection: AsyncConnection | AsyncSession, venue_id: UUID) -> None:
-    if await connection.scalar(SELECT_PUBLIC_VENUE_ID, {"venue_id": venue_id}) is None:
+async def check_venue_published(source: Reader | AsyncSession, venue_id: UUID) -> None:
+    if await source.scalar(SELECT_PUBLIC_VENUE_ID, {"venue_id": venue_id}) is None:
         raise NotFoundError("venue", venue_id)

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Request, Response
 
-from muras.database import get_database
+from muras.database import get_reader
 from muras.parameters import PathId
 from muras.query_parsing import describe_query, parse_query
 from muras.venues.catalog import Catalog
@@ -19,14 +19,14 @@ async def get_catalog(request: Request) -> Catalog:
 @router.get("", response_model=VenuePage)
 async def list_venues(request: Request) -> Response:
     """The whole published catalog. Answers 304 when If-None-Match holds its ETag."""
-    catalog = await get_catalog(request)
-    headers = {"ETag": catalog.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
-    if catalog.etag in request.headers.get("if-none-match", ""):
+    body = (await get_catalog(request)).body
+    headers = {"ETag": body.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
+    if body.etag in request.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)
     if "gzip" in request.headers.get("accept-encoding", ""):
         headers["Content-Encoding"] = "gzip"
-        return Response(catalog.gzip_body, headers=headers, media_type="application/json")
-    return Response(catalog.body, headers=headers, media_type="application/json")
+        return Response(body.gzip, headers=headers, media_type="application/json")
+    return Response(body.json, headers=headers, media_type="application/json")
 
 
 @router.get("/search", openapi_extra=describe_query(VenueSearchQuery))
@@ -39,6 +39,4 @@ async def search_venues(request: Request) -> VenuePage:
 
 @router.get("/{id}")
 async def get_venue(venue_id: PathId, request: Request) -> Venue:
-    # Resolving the `ReadConnection` dependency would add 6% to this busiest of reads.
-    async with get_database(request).read_engine.connect() as connection:
-        return await fetch_venue(connection, venue_id)
+    return await fetch_venue(get_reader(request), venue_id)

@@ -92,7 +92,7 @@ def test_cached_catalog_takes_one_query(client, db, record_queries, path):
 def test_caller_does_not_share_a_read_that_began_before_its_call(db, settings):
     async def count_venues_after_a_change():
         async with open_database(settings) as database:
-            cache = CatalogCache(database.read_engine)
+            cache = CatalogCache(database.reader)
             await cache.get_catalog()
             earlier_call = asyncio.create_task(cache.get_catalog())
             await asyncio.sleep(0)

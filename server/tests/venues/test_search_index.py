@@ -16,9 +16,15 @@ NAMES = [
 ]
 
 
+def build_index(names):
+    search_index = SearchIndex()
+    for name in names:
+        search_index.put_document(name, (name,))
+    return search_index
+
+
 def search(query, names=NAMES):
-    search_index = SearchIndex([[name] for name in names])
-    return [names[index] for index in search_index.find_documents(query)]
+    return list(build_index(names).find_documents(query))
 
 
 @pytest.mark.parametrize(
@@ -90,3 +96,20 @@ def test_shorter_name_ranks_first_among_equal_matches():
     names = ["Музей изобразительных искусств", "Музей Фрунзе"]
 
     assert search("музей", names) == ["Музей Фрунзе", "Музей изобразительных искусств"]
+
+
+@pytest.mark.parametrize("query", ["таш рабат", "ташрабат", "раб", "робат"])
+def test_removed_document_is_not_found(query):
+    search_index = build_index(NAMES)
+
+    search_index.remove_document("Таш-Рабат")
+
+    assert list(search_index.find_documents(query)) == []
+
+
+def test_removal_keeps_the_other_documents_of_a_word():
+    search_index = build_index(["Музей Фрунзе", "Музей Манаса"])
+
+    search_index.remove_document("Музей Фрунзе")
+
+    assert list(search_index.find_documents("муз")) == ["Музей Манаса"]
