@@ -59,3 +59,20 @@ test('leaving a form with unsaved input asks first', async ({ page, app, editor 
 
   await expect(getField(page, 'Name')).toHaveValue('Дом ремёсел');
 });
+
+test('unsaved input survives the end of the app in the background', async ({
+  page,
+  app,
+  editor,
+}) => {
+  await app.open('/editor/venue', { session: editor });
+  await getField(page, 'Name').fill('Дом ремёсел');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  await app.open('/editor/venue');
+
+  await expect(getField(page, 'Name')).toHaveValue('Дом ремёсел');
+});

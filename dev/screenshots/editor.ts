@@ -3,6 +3,7 @@ import { createImageFile } from '../../e2e/support/factories/images';
 import { chooseFiles } from '../../e2e/support/fileChooser';
 import { getButton, getField } from '../../e2e/support/locators';
 import { scenario } from './support/scenario';
+import { scrollToElement } from './support/scroll';
 import { findSeededId } from './support/seed';
 
 async function scrollToTop(page: Page, text: string): Promise<void> {
@@ -156,6 +157,12 @@ scenario('article-form-details', async ({ page, app, t, editor }) => {
 scenario('tour-form', async ({ page, app, editor }) => {
   await app.open(`/editor/tour/${await findSeededId('tours')}`, { session: editor });
   await page.locator('[role=img][aria-busy=false]').waitFor();
+});
+
+scenario('tour-form-hotspots', async ({ page, app, t, editor }) => {
+  await app.open(`/editor/tour/${await findSeededId('tours')}`, { session: editor });
+  await page.locator('[role=img][aria-busy=false]').waitFor();
+  await scrollToElement(page.getByText(t('editor.tour.hotspotTarget')));
 });
 
 scenario('tour-form-uploading', async ({ page, app, network, t, editor }) => {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Language, LocalizedText } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
@@ -15,6 +15,9 @@ export interface LocalizedInputProps extends Omit<TextFieldProps, 'value' | 'onC
 
 /** The longest Russian text that fits beside the label. */
 const MAX_INLINE_HINT_LENGTH = 28;
+
+/** Replaces the minimum height of a multiline field. */
+export const ONE_LINE_STYLE = { minHeight: sizes.touchTarget };
 
 /** Edits one language of a text, and shows the Russian original while another is selected. */
 export function LocalizedInput({
@@ -40,7 +43,7 @@ export function LocalizedInput({
       <TextField
         multiline
         submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
-        style={!multiline && styles.oneLineHigh}
+        style={!multiline && ONE_LINE_STYLE}
         value={value[language]}
         onChangeText={changeText}
         note={(isHintInline && hint) || note}
@@ -64,5 +67,3 @@ export function LocalizedInput({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ oneLineHigh: { minHeight: sizes.control } });

@@ -26,6 +26,8 @@ export function ContentList({ kind }: { kind: ContentKind }): ReactNode {
   const query = useContentList(kind, searchText, filter);
   const showRowMenu = useRowMenu(kind, openForm);
   const isFiltered = Boolean(searchText || filter.status || filter.missingLanguage);
+  // On a short screen, the filters would push a failed list's Retry button out of view.
+  const hasFilters = isFiltered || !query.isLoadingError;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -66,7 +68,7 @@ export function ContentList({ kind }: { kind: ContentKind }): ReactNode {
         onChangeText={setSearchText}
         className="mx-screenMargin"
       />
-      <ContentFilters kind={kind} filter={filter} onChange={setFilter} />
+      {hasFilters && <ContentFilters kind={kind} filter={filter} onChange={setFilter} />}
       <PagedList
         ref={listRef}
         query={query}

@@ -61,7 +61,7 @@ export function ContentRow({ kind, item, onPress, onMenuPress }: ContentRowProps
       >
         {!hasLargeText && <Thumbnail kind={kind} item={item} />}
         <View className="flex-1 gap-0.5">
-          <Text variant={getNameVariant(title)} numberOfLines={3}>
+          <Text variant={getNameVariant(title)} numberOfLines={4}>
             {title}
           </Text>
           <Text variant="small" color="onSurfaceMuted" numberOfLines={2}>

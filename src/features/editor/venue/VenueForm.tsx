@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { VenueType, type EditorVenue } from '@/api/generated/types.gen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { venueTypeStyles } from '@/theme/categories';
-import { sizes } from '@/theme/tokens';
 import { ChipField } from '../form/ChipField';
 import { FormControl } from '../form/FormControl';
 import { FormLayout } from '../form/FormLayout';
 import { ImagesField } from '../form/ImagesField';
 import { LinkField } from '../form/LinkField';
 import { LocalizedField } from '../form/LocalizedField';
+import { ONE_LINE_STYLE } from '../form/LocalizedInput';
 import { RegionField } from '../form/RegionField';
 import { useRecordForm } from '../form/useRecordForm';
 import { PositionField } from './PositionField';
@@ -67,7 +67,7 @@ export function VenueForm({ venue }: { venue: EditorVenue | null }): ReactNode {
         name="hours"
         label={t('editor.venue.hours')}
         multiline
-        style={{ minHeight: sizes.control }}
+        style={ONE_LINE_STYLE}
       />
       <FormTextField
         control={control}
