@@ -74,6 +74,7 @@ scenario('favorites-error', async ({ page, app, network, t, visitor }) => {
 scenario('favorites-offline', async ({ page, app, network, t, visitor }) => {
   await app.open('/favorites', { session: visitor });
   await page.getByText(t('favorites.swipeHint')).waitFor();
+  await page.getByRole('button').first().locator('img').waitFor();
   await page.waitForLoadState('networkidle');
   await network.disconnect();
   await app.open('/favorites');

@@ -7,6 +7,7 @@ import { chooseFiles } from '../../e2e/support/fileChooser';
 import { getButton } from '../../e2e/support/locators';
 import { repositoryRoot } from '../services/paths';
 import { scenario } from './support/scenario';
+import { scrollToElement } from './support/scrolling';
 import { findSeededId } from './support/seed';
 
 const REVIEWS_PATH = /^\/venues\/.+\/reviews$/;
@@ -178,7 +179,7 @@ scenario('own', async ({ page, app, network, t, visitor }) => {
   );
   await network.stubResponses('/me/reviews', { items, nextCursor: null });
   await app.open('/profile', { session: visitor });
-  await page.getByText(t('reviews.own.hidden')).scrollIntoViewIfNeeded();
+  await scrollToElement(page.getByText(t('reviews.own.hidden')));
 });
 
 scenario('blocked-authors', async ({ page, app, network, t, visitor }) => {

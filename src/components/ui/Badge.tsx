@@ -16,7 +16,7 @@ interface BadgeProps {
 export function Badge({ label, color = 'onSurface', icon, isOverImage }: BadgeProps): ReactNode {
   return (
     <View
-      className="min-h-6 flex-row items-center gap-1.5 rounded-full px-2.5"
+      className="min-h-6 max-w-full flex-row items-center gap-1.5 rounded-full px-2.5"
       style={{ backgroundColor: isOverImage ? colors.overlay : getTint(color, 0.13) }}
     >
       {icon && <Icon icon={icon} size="small" color={color} />}

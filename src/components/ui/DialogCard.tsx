@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { colors, getTint } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface DialogCardProps {
   icon: LucideIcon;
@@ -24,24 +25,34 @@ export function DialogCard({
   isDestructive,
   children,
 }: DialogCardProps): ReactNode {
+  // Large text takes the margins and the icon's place, so that a long word fits one line.
+  const hasLargeText = useHasLargeText();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow justify-center px-6 py-12"
+        contentContainerClassName={clsx(
+          'grow justify-center py-12',
+          hasLargeText ? 'px-2' : 'px-6',
+        )}
       >
         <View
-          className="w-full max-w-100 gap-2 self-center rounded-card border border-border bg-surfaceRaised p-6"
+          className={clsx(
+            'w-full max-w-100 gap-2 self-center rounded-card border border-border bg-surfaceRaised',
+            hasLargeText ? 'p-4' : 'p-6',
+          )}
           style={styles.glow}
         >
-          <View
-            className={clsx(
-              'h-14 w-14 items-center justify-center self-center rounded-full',
-              isDestructive ? 'bg-danger/15' : 'bg-accent/15',
-            )}
-          >
-            <Icon icon={icon} size="large" color={isDestructive ? 'danger' : 'accentLight'} />
-          </View>
+          {!hasLargeText && (
+            <View
+              className={clsx(
+                'h-14 w-14 items-center justify-center self-center rounded-full',
+                isDestructive ? 'bg-danger/15' : 'bg-accent/15',
+              )}
+            >
+              <Icon icon={icon} size="large" color={isDestructive ? 'danger' : 'accentLight'} />
+            </View>
+          )}
           <Text role="heading" variant="heading2" className="mt-1.5 text-center">
             {title}
           </Text>

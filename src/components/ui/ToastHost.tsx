@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
@@ -7,16 +8,21 @@ import { useTabListPadding } from './insets';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { ToastOptions } from './toast';
+import { useHasLargeText } from './useHasLargeText';
 
-function renderPill({ text1, props, hide, isVisible }: ToastConfigParams<ToastOptions>): ReactNode {
+function ToastPill({ text1, props, hide, isVisible }: ToastConfigParams<ToastOptions>): ReactNode {
   const { icon, action } = props;
+  const hasLargeText = useHasLargeText();
   // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
   return (
-    <KeyboardStickyView>
+    <KeyboardStickyView style={styles.container}>
       <View
         role="status"
         aria-hidden={!isVisible}
-        className="mx-floatingMargin min-h-touchTarget flex-row items-center gap-2.5 rounded-card bg-onSurface px-5"
+        className={clsx(
+          'mx-floatingMargin min-h-touchTarget flex-row items-center gap-x-2.5 rounded-card bg-onSurface px-5',
+          hasLargeText && action && 'flex-wrap',
+        )}
       >
         {icon && <Icon icon={icon} color="background" />}
         <Text variant="label" color="background" className="shrink py-2.5">
@@ -26,7 +32,7 @@ function renderPill({ text1, props, hide, isVisible }: ToastConfigParams<ToastOp
           <TextButton
             label={action.label}
             color="dangerFill"
-            className="ml-1 shrink"
+            className="ml-auto pl-1"
             onPress={() => {
               hide();
               action.onPress();
@@ -38,7 +44,9 @@ function renderPill({ text1, props, hide, isVisible }: ToastConfigParams<ToastOp
   );
 }
 
-const toastConfig = { pill: renderPill };
+const toastConfig = {
+  pill: (params: ToastConfigParams<ToastOptions>) => <ToastPill {...params} />,
+};
 
 /** Renders what `showToast` shows, above the tab bar or the keyboard. */
 export function ToastHost(): ReactNode {
@@ -52,3 +60,5 @@ export function ToastHost(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ container: { maxWidth: '100%' } });

@@ -68,7 +68,7 @@ export function CredentialsForm({ mode, onModeChange }: CredentialsFormProps): R
         <TextButton
           label={t('auth.password.forgot')}
           onPress={() => requestCode(true)}
-          className="-my-2.5 self-end"
+          className="-my-2.5 self-end py-2.5"
         />
       )}
       <Button label={t(`auth.${mode}`)} isBusy={isSubmitting} onPress={requireConnection(submit)} />

@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '@/offline/connectivity';
-import { ActionNote } from './ActionNote';
+import { ActionNote } from '@/components/ui/ActionNote';
 
 /** Reports a section that failed to load. Offline, the banner explains it and it reloads itself. */
 export function RetryNote({ text, onRetry }: { text: string; onRetry: () => void }): ReactNode {

@@ -7,19 +7,25 @@ import { useTabListPadding } from '@/components/ui/insets';
 import { OrnamentDivider } from '@/components/ui/ornaments';
 import { ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { FannedImages } from './FannedImages';
 
 export function GuestFavorites(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingBottom = useTabListPadding();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <ScreenHeader title={t('tabs.favorites')} />
       <ScrollView contentContainerClassName="grow">
         <View className="grow justify-center gap-2 px-screenMargin pt-2" style={{ paddingBottom }}>
-          <FannedImages />
-          <OrnamentDivider className="mt-4" />
+          {!hasLargeText && (
+            <>
+              <FannedImages />
+              <OrnamentDivider className="mt-4" />
+            </>
+          )}
           <Text role="heading" variant="heading1" className="text-center">
             {t('favorites.guest.title')}
           </Text>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { User } from '@/api/generated/types.gen';
 import { AccentGradient } from '@/components/ui/gradients';
 import { Text, type TextVariant } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import lakeImage from '../../../assets/images/issyk-kul.jpg';
 import { SettingsButton } from './SettingsButton';
 
@@ -16,6 +18,7 @@ function getDisplayNameVariant({ length }: string): TextVariant {
 
 export function ProfileHeader({ user }: { user: User }): ReactNode {
   const paddingTop = useSafeAreaInsets().top;
+  const hasLargeText = useHasLargeText();
   const [initial] = user.displayName.toUpperCase();
   return (
     <View>
@@ -32,8 +35,14 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
           <SettingsButton />
         </View>
       </View>
-      <View className="flex-row gap-2.5 pl-4 pr-screenMargin">
-        <View aria-hidden className="-mt-6 h-22 w-22 rounded-full bg-background p-1">
+      <View className={clsx('pl-4 pr-screenMargin', !hasLargeText && 'flex-row gap-2.5')}>
+        <View
+          aria-hidden
+          className={clsx(
+            'h-22 w-22 rounded-full bg-background p-1',
+            hasLargeText ? '-mt-16' : '-mt-6',
+          )}
+        >
           <View className="flex-1 items-center justify-center overflow-hidden rounded-full">
             <AccentGradient />
             <Text variant="display" color="background">
@@ -41,7 +50,7 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
             </Text>
           </View>
         </View>
-        <View className="flex-1 pt-2">
+        <View className={hasLargeText ? 'pl-1' : 'flex-1 pt-2'}>
           <Text role="heading" variant={getDisplayNameVariant(user.displayName)}>
             {user.displayName}
           </Text>

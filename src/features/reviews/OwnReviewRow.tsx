@@ -23,19 +23,19 @@ export function OwnReviewRow({ review }: { review: OwnReview }): ReactNode {
   const isHidden = review.status === 'hidden';
 
   return (
-    <View className="flex-row">
+    <View>
       <Touchable
         disabled={!isVenueAvailable}
         onPress={() => navigation.navigate('Venue', { venueId })}
-        className="flex-1 py-3 pl-3"
+        className="p-3"
       >
-        <ReviewVenueRow venue={venue}>
+        <ReviewVenueRow hasCornerButton venue={venue}>
           <ReviewRatingLine review={review} />
           <Text variant="small" color="onSurfaceVariant" numberOfLines={2}>
             {review.text}
           </Text>
           {(isHidden || !isVenueAvailable) && (
-            <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+            <View className="items-start gap-1.5 pt-0.5">
               {isHidden && <Badge icon={EyeOff} color="warning" label={t('reviews.own.hidden')} />}
               {!isVenueAvailable && (
                 <Badge color="onSurfaceVariant" label={t('reviews.own.venueUnavailable')} />
@@ -50,6 +50,7 @@ export function OwnReviewRow({ review }: { review: OwnReview }): ReactNode {
         color="onSurfaceMuted"
         label={`${t('reviews.edit')}: ${venueName}`}
         onPress={() => openEditor(venueId)}
+        className="absolute right-0 top-0"
       />
     </View>
   );

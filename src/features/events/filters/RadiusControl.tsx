@@ -7,7 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { useRequestLocation } from '@/components/useRequestLocation';
 import { useFormat } from '@/i18n/useFormat';
 import { useCoordinates } from '@/stores/location';
-import { ActionNote } from '../ActionNote';
+import { ActionNote } from '@/components/ui/ActionNote';
 import { RADIUS_OPTIONS_KM } from './eventFilters';
 import { updateFilters } from './filterStore';
 

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import type { Review } from '@/api/generated/types.gen';
 import { ReviewRatingLine } from '@/components/reviews/ReviewRatingLine';
 import { ReviewText } from '@/components/reviews/ReviewText';
+import { ActionNote } from '@/components/ui/ActionNote';
 import { Note } from '@/components/ui/Note';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSessionStore } from '@/stores/session';
@@ -34,14 +35,13 @@ export function EditorNotices({ review, origin, onDiscard }: EditorNoticesProps)
         <Note icon={EyeOff} text={t('reviews.editor.hidden')} {...noticeProps} />
       )}
       {origin === 'draft' && (
-        <View className={`${NOTICE_CLASSES} flex-row items-center gap-3`}>
-          <Note
+        <View className={NOTICE_CLASSES}>
+          <ActionNote
             icon={FilePen}
-            color="onSurfaceVariant"
             text={t('reviews.editor.draftRestored')}
-            className="flex-1 py-3"
+            actionLabel={t('reviews.editor.discard')}
+            onPress={onDiscard}
           />
-          <TextButton label={t('reviews.editor.discard')} onPress={onDiscard} />
         </View>
       )}
       {origin === 'conflict' && review && (

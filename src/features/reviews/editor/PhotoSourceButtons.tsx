@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import type { ImageSource } from '@/components/photos/imagePicker';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 
 const SOURCES = [
   { source: 'camera', icon: Camera },
@@ -18,11 +20,20 @@ interface PhotoSourceButtonsProps {
   onPress: (source: ImageSource) => void;
 }
 
-/** Fills the rest of the last row of tiles. The two buttons stack when only one column is free. */
+/**
+ * Fills the rest of the last row of tiles, or with large text a row of its own. The two buttons
+ * stack when only one column is free.
+ */
 export function PhotoSourceButtons({ isDisabled, onPress }: PhotoSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="min-h-18 grow basis-1/4 flex-row flex-wrap content-stretch">
+    <View
+      className={clsx(
+        'min-h-18 grow flex-row flex-wrap content-stretch',
+        hasLargeText ? 'basis-full' : 'basis-1/4',
+      )}
+    >
       {SOURCES.map(({ source, icon }) => (
         <View key={source} className="grow basis-24 p-1">
           <Touchable

@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/i18n/useFormat';
 
 const DESCENDING_RATINGS = [...STAR_VALUES].reverse();
+/** Larger digits would differ in width and misalign the bars. */
+const MAX_BAR_FONT_SCALE = 1.3;
 
 /** The average beside a histogram of the ratings. Renders nothing for an unrated venue. */
 export function RatingSummary({ venue }: { venue: Venue }): ReactNode {
@@ -36,13 +38,23 @@ export function RatingSummary({ venue }: { venue: Venue }): ReactNode {
               aria-label={label}
               className="flex-row items-center gap-2"
             >
-              <Text variant="caption" color="onSurfaceMuted" className="min-w-2.5 text-center">
+              <Text
+                variant="caption"
+                color="onSurfaceMuted"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                className="min-w-2.5 text-center"
+              >
                 {rating}
               </Text>
               <View aria-hidden className="flex-1">
                 <ProgressBar label={label} progress={count / venue.reviewCount} />
               </View>
-              <Text variant="caption" color="onSurfaceMuted" className="min-w-7 text-right">
+              <Text
+                variant="caption"
+                color="onSurfaceMuted"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                className="min-w-7 text-right"
+              >
                 {formatNumber(count)}
               </Text>
             </View>

@@ -28,7 +28,7 @@ export function ReviewItem({ review, onReport }: ReviewItemProps): ReactNode {
         <AuthorAvatar userId={review.userId} name={review.authorName} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="label" numberOfLines={1} className="shrink">
+            <Text variant="label" numberOfLines={2} className="shrink">
               {review.authorName}
             </Text>
             {isOwn && <Badge color="accentLight" label={t('reviews.you')} />}

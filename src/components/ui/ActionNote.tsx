@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Note } from '@/components/ui/Note';
-import { TextButton } from '@/components/ui/TextButton';
-import { useHasLargeText } from '@/components/ui/useHasLargeText';
+import { Note } from './Note';
+import { TextButton } from './TextButton';
+import { useHasLargeText } from './useHasLargeText';
 
 interface ActionNoteProps {
   icon: LucideIcon;
