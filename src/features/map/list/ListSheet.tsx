@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { sheetAppearanceProps } from '@/components/ui/sheetParts';
+import { useSheetIndex } from './useSheetIndex';
 
 /** The handle and the header, which show above the tab bar at the lower stop. */
 export const SHEET_PEEK_HEIGHT = 72;
@@ -22,7 +23,6 @@ interface ListSheetProps {
   collapsedHeight: number;
   expandedHeight: number;
   isExpanded: boolean;
-  isFocused: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   header: ReactNode;
   /** Mounted only above the lower stop, so that a collapsed list renders and downloads nothing. */
@@ -30,11 +30,12 @@ interface ListSheetProps {
 }
 
 export function ListSheet(props: ListSheetProps): ReactNode {
-  const { collapsedHeight, expandedHeight, isExpanded, isFocused, onExpandedChange } = props;
+  const { collapsedHeight, expandedHeight, isExpanded, onExpandedChange } = props;
   const snapPoints = useMemo(
     () => [collapsedHeight, expandedHeight],
     [collapsedHeight, expandedHeight],
   );
+  const indexProps = useSheetIndex(isExpanded ? 1 : 0, index => onExpandedChange(index === 1));
   const animatedIndex = useSharedValue(0);
   const [isRaised, setIsRaised] = useState(false);
 
@@ -46,18 +47,14 @@ export function ListSheet(props: ListSheetProps): ReactNode {
   );
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() / FADE_DISTANCE }));
 
-  // A covered container can measure 0, and the sheet would then fall from the top on return.
-  // An expanded sheet stays mounted, to keep its scroll position.
-  if (!isFocused && !isExpanded) return null;
   return (
     <BottomSheet
       {...sheetAppearanceProps}
-      index={isExpanded ? 1 : 0}
+      {...indexProps}
       snapPoints={snapPoints}
       animatedIndex={animatedIndex}
       animationConfigs={CLAMPED_SPRING}
       enableDynamicSizing={false}
-      onChange={index => onExpandedChange(index === 1)}
     >
       {props.header}
       {(isExpanded || isRaised) && (

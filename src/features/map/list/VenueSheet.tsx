@@ -39,11 +39,13 @@ export function VenueSheet({
   }
 
   function setExpanded(isExpanded: boolean): void {
-    if (isExpanded === panel.isListOpen) return;
     if (isExpanded) panel.openList();
     else panel.close();
   }
 
+  // A covered container can measure 0, and the sheet would then fall from the top on return.
+  // An expanded sheet stays mounted, to keep its scroll position.
+  if (!isFocused && !panel.isListOpen) return null;
   return (
     <ListSheet
       collapsedHeight={layout.collapsedSheetHeight}
@@ -51,7 +53,6 @@ export function VenueSheet({
         panel.isSearching || hasMessage ? layout.fullSheetHeight : layout.listSheetHeight
       }
       isExpanded={panel.isListOpen}
-      isFocused={isFocused}
       onExpandedChange={setExpanded}
       header={
         <ListHeader
