@@ -66,7 +66,7 @@ scenario('article-region-venues', async ({ page, app, t }) => {
 
 scenario('article-linked-venue', async ({ page, app, t }) => {
   await app.open(`/articles/${await findSeededId('articles', ARTICLE_QUERIES.article)}`);
-  await scrollToElement(page.getByRole('button', { name: t('common.tour') }));
+  await scrollToElement(page.getByRole('button', { name: t('venueTypes.monument') }));
 });
 
 scenario('article-error', async ({ page, app, network, t }) => {

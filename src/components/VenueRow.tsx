@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { useFormat } from '@/i18n/useFormat';
+import { VenueCover } from './CategoryThumbnail';
 import { ContentText } from './ContentText';
 import { shortenLongName } from './longName';
-import { MediaImage } from './MediaImage';
 import { RatingLine } from './RatingLine';
 import { VenueTypeLabel } from './TypeLabel';
 import { Text } from './ui/Text';
@@ -29,13 +29,7 @@ export const VenueRow = memo(function VenueRow({
   const { formatDistance } = useFormat();
   return (
     <Touchable onPress={() => onPress(venue)} className="flex-row items-center gap-3.5 py-2.5">
-      {!hasLargeText && (
-        <MediaImage
-          mediaKey={venue.coverKey}
-          size="thumbnail"
-          className="h-20 w-20 rounded-thumbnail"
-        />
-      )}
+      {!hasLargeText && <VenueCover venue={venue} className="h-20 w-20 rounded-thumbnail" />}
       <View className="flex-1 gap-1">
         <View
           className={clsx(

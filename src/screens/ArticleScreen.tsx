@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getArticleOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { HeroScreen } from '@/components/hero/HeroScreen';
+import { COMPACT_HERO_HEIGHT, HeroScreen } from '@/components/hero/HeroScreen';
 import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { ShareButton } from '@/components/links/ShareButton';
@@ -17,7 +17,6 @@ import { useLocalize } from '@/i18n/localize';
 import type { ScreenProps } from '@/navigation/types';
 
 const HERO_HEIGHT = 346;
-const HERO_HEIGHT_WITHOUT_IMAGE = 220;
 
 export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
   const query = useQuery(getArticleOptions({ path: { id: route.params.articleId } }));
@@ -33,7 +32,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
   return (
     <HeroScreen
       title={title}
-      heroHeight={article.coverKey ? HERO_HEIGHT : HERO_HEIGHT_WITHOUT_IMAGE}
+      heroHeight={article.coverKey ? HERO_HEIGHT : COMPACT_HERO_HEIGHT}
       hero={
         article.coverKey ? (
           <ImageCarousel imageKeys={[article.coverKey]} kind="article" />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ERROR_HERO_HEIGHT } from '@/components/hero/HeroScreen';
+import { COMPACT_HERO_HEIGHT } from '@/components/hero/HeroScreen';
 import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
 import { LoadErrorScreen } from '@/components/LoadError';
 import { EventDescription } from '@/features/events/detail/EventDescription';
@@ -15,7 +15,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
     return (
       <EventDetail
         event={event}
-        heroHeight={query.isLoadingError ? ERROR_HERO_HEIGHT : POSTER_HEIGHT}
+        heroHeight={query.isLoadingError ? COMPACT_HERO_HEIGHT : POSTER_HEIGHT}
         description={<EventDescription query={query} />}
       />
     );

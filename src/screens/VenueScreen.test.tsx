@@ -39,6 +39,12 @@ it('omits a field that is blank in every language', async () => {
   expect(screen.queryByText('not translated')).not.toBeOnTheScreen();
 });
 
+it('shows no failed-image placeholder for a venue without photos', async () => {
+  await renderVenue({ coverKey: null, photoKeys: [] });
+
+  expect(screen.queryByTestId('image-placeholder', { includeHiddenElements: true })).toBeNull();
+});
+
 it('marks a field that falls back to Russian', async () => {
   await renderVenue({ hours: { ru: 'Ежедневно', ky: 'Күн сайын', en: '' } });
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
-import { ERROR_HERO_HEIGHT, HeroScreen } from '@/components/hero/HeroScreen';
+import { VenueCover } from '@/components/CategoryThumbnail';
+import { COMPACT_HERO_HEIGHT, HeroScreen } from '@/components/hero/HeroScreen';
 import { HeroSkeleton } from '@/components/hero/HeroSkeleton';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { ShareButton } from '@/components/links/ShareButton';
@@ -37,11 +38,19 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>): ReactNode {
   const venue = query.data;
   const name = localize(summary.name).text;
   const coverKeys = summary.coverKey ? [summary.coverKey] : [];
+  const photoKeys = venue?.photoKeys ?? coverKeys;
+  const hasPhotos = photoKeys.length > 0;
   return (
     <HeroScreen
       title={shortenName(name)}
-      heroHeight={query.isError && !venue ? ERROR_HERO_HEIGHT : HERO_HEIGHT}
-      hero={<ImageCarousel imageKeys={venue?.photoKeys ?? coverKeys} />}
+      heroHeight={hasPhotos && !query.isLoadingError ? HERO_HEIGHT : COMPACT_HERO_HEIGHT}
+      hero={
+        hasPhotos ? (
+          <ImageCarousel imageKeys={photoKeys} />
+        ) : (
+          <VenueCover venue={summary} className="flex-1 pt-8" />
+        )
+      }
       actions={
         <>
           <ShareButton text={name} path={`venues/${venueId}`} />

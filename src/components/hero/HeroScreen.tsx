@@ -21,8 +21,8 @@ const BOTTOM_FADE_HEIGHT = 120;
 /** The content starts inside the hero's lower fade. */
 const CONTENT_OVERLAP = 20;
 
-/** Leaves room on the first screen for the reason why the details are missing. */
-export const ERROR_HERO_HEIGHT = 220;
+/** For a record without an image, and above the reason why its details are missing. */
+export const COMPACT_HERO_HEIGHT = 220;
 
 interface HeroScreenProps {
   /** Shown in the bar once the hero has scrolled away. */

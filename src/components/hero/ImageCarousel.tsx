@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { StorageKind } from '@/offline/storage/names';
-import { ImagePlaceholder } from '../ImagePlaceholder';
 import { MediaImage } from '../MediaImage';
 import { PhotoViewer } from '../photoViewer/PhotoViewer';
 
@@ -40,7 +39,6 @@ export function ImageCarousel({ imageKeys, kind }: ImageCarouselProps): ReactNod
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
-  if (imageKeys.length === 0) return <ImagePlaceholder />;
   return (
     <>
       <ScrollView

@@ -43,7 +43,7 @@ const EventCard = memo(function EventCard({
       {!hasLargeText && (
         <EventPoster event={event} className="min-h-18 w-15 self-stretch rounded-tile" />
       )}
-      <View className={clsx('flex-1 gap-0.5', hasLargeText && 'pl-1')}>
+      <View className={clsx('flex-1 gap-0.5', hasLargeText && 'self-start pl-1')}>
         <View
           className={clsx(
             'flex-row items-center justify-between gap-x-2',

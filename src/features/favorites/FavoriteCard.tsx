@@ -5,9 +5,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { VenueCover } from '@/components/CategoryThumbnail';
 import { ContentText } from '@/components/ContentText';
 import { getNameVariant, shortenLongName } from '@/components/longName';
-import { MediaImage } from '@/components/MediaImage';
 import { RatingLine } from '@/components/RatingLine';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Badge } from '@/components/ui/Badge';
@@ -49,9 +49,8 @@ export function FavoriteCard({ favorite, onRemove }: FavoriteCardProps): ReactNo
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'remove' && onRemove()}
       className="flex-row items-center gap-3.5 rounded-card border border-border bg-surface p-2.5"
     >
-      <MediaImage
-        mediaKey={venue.coverKey}
-        size="thumbnail"
+      <VenueCover
+        venue={venue}
         className={clsx(
           'rounded-thumbnail',
           hasLargeText ? 'h-14 w-14' : 'h-23 w-27',

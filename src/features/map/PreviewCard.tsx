@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { VenueCover } from '@/components/CategoryThumbnail';
 import { ContentText } from '@/components/ContentText';
 import { RouteButton } from '@/components/links/RouteButton';
 import { showRouteMenu } from '@/components/links/showRouteMenu';
 import { shortenLongName } from '@/components/longName';
-import { MediaImage } from '@/components/MediaImage';
 import { RatingLine } from '@/components/RatingLine';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Button } from '@/components/ui/Button';
@@ -53,13 +53,7 @@ export function PreviewCard({
         className="mx-floatingMargin mb-2.5 gap-3 rounded-card border border-border bg-surface p-3"
       >
         <Touchable onPress={() => onOpen(venue)} className="flex-row items-center gap-3.5">
-          {!hasLargeText && (
-            <MediaImage
-              mediaKey={venue.coverKey}
-              size="thumbnail"
-              className="h-22 w-26 rounded-thumbnail"
-            />
-          )}
+          {!hasLargeText && <VenueCover venue={venue} className="h-22 w-26 rounded-thumbnail" />}
           <View className="flex-1 gap-1">
             <View className="pr-7">
               <VenueTypeLabel type={venue.type} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { HeroScreen } from '@/components/hero/HeroScreen';
+import { COMPACT_HERO_HEIGHT, HeroScreen } from '@/components/hero/HeroScreen';
 import { ImageCarousel } from '@/components/hero/ImageCarousel';
 import { RouteButton } from '@/components/links/RouteButton';
 import { ShareButton } from '@/components/links/ShareButton';
@@ -46,12 +46,12 @@ export function EventDetail({ event, heroHeight, description }: EventDetailProps
   return (
     <HeroScreen
       title={title}
-      heroHeight={heroHeight}
+      heroHeight={imageKey ? heroHeight : COMPACT_HERO_HEIGHT}
       hero={
         imageKey ? (
           <ImageCarousel imageKeys={[imageKey]} />
         ) : (
-          <EventPoster event={event} className="flex-1" />
+          <EventPoster event={event} className="flex-1 pt-8" />
         )
       }
       actions={<ShareButton text={shareText} path={`events/${event.id}`} />}

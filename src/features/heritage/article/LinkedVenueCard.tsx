@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { VenueCover } from '@/components/CategoryThumbnail';
 import { ContentText } from '@/components/ContentText';
 import { shortenLongName } from '@/components/longName';
-import { MediaImage } from '@/components/MediaImage';
 import { RatingLine } from '@/components/RatingLine';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { AccentGradient } from '@/components/ui/gradients';
@@ -23,9 +23,7 @@ export function LinkedVenueCard({ venue }: { venue: VenueSummary }): ReactNode {
       onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
       className="my-1 flex-row items-center gap-3 rounded-group border border-border bg-surface p-2.5"
     >
-      {!hasLargeText && (
-        <MediaImage mediaKey={venue.coverKey} size="thumbnail" className="h-15 w-15 rounded-tile" />
-      )}
+      {!hasLargeText && <VenueCover venue={venue} className="h-15 w-15 rounded-tile" />}
       <View className="flex-1 gap-0.5">
         <VenueTypeLabel type={venue.type} />
         <ContentText

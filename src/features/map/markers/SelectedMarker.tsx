@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MapMarker } from '@/adapters/map';
 import type { VenueSummary } from '@/api/generated/types.gen';
-import { MediaImage } from '@/components/MediaImage';
+import { VenueCover } from '@/components/CategoryThumbnail';
 import { venueTypeStyles } from '@/theme/categories';
 import { colors, getTint } from '@/theme/tokens';
 
@@ -19,7 +19,7 @@ export function SelectedMarker({ venue }: { venue: VenueSummary }): ReactNode {
         className="h-17 w-17 rounded-full p-1"
         style={[fill, { boxShadow: `0 0 14px ${getTint(color, 0.5)}` }]}
       >
-        <MediaImage mediaKey={venue.coverKey} size="thumbnail" className="flex-1 rounded-full" />
+        <VenueCover venue={venue} className="flex-1 rounded-full" />
       </View>
     </View>
   );

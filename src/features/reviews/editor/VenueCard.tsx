@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getVenueOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { VenueSummary } from '@/api/generated/types.gen';
+import { VenueCover } from '@/components/CategoryThumbnail';
 import { shortenLongName } from '@/components/longName';
-import { MediaImage } from '@/components/MediaImage';
 import { VenueTypeLabel } from '@/components/TypeLabel';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
@@ -30,9 +30,8 @@ export function VenueCard({ venueId, knownVenue, children }: VenueCardProps): Re
     <View className="rounded-card border border-border bg-surface">
       {venue && (
         <View className="flex-row items-center gap-3.5 border-b border-border p-3">
-          <MediaImage
-            mediaKey={venue.coverKey}
-            size="thumbnail"
+          <VenueCover
+            venue={venue}
             className={clsx('rounded-thumbnail', hasLargeText ? 'h-14 w-14' : 'h-23 w-29')}
           />
           <View className="flex-1 gap-1">
