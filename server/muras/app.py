@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
+from starlette.types import ASGIApp
 
 from muras.body_limit import BodyLimitMiddleware
 from muras.database import open_database
@@ -68,12 +69,11 @@ def create_app(settings: Settings) -> FastAPI:
             allow_headers=["*"],
             expose_headers=["Content-Disposition", "ETag", "Retry-After", "X-Request-Id"],
         )
-    app.add_middleware(ChangeStreamMiddleware)
     return app
 
 
-def create_app_from_environment() -> FastAPI:
+def create_app_from_environment() -> ASGIApp:
     """Build the app in each of Uvicorn's processes."""
     configure_logging()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    return create_app(load_settings(Settings))
+    return ChangeStreamMiddleware(create_app(load_settings(Settings)))

@@ -3,7 +3,7 @@
 import hashlib
 import struct
 import zlib
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 
 ITEMS_PER_CHUNK = 500
@@ -14,19 +14,22 @@ FINAL_DEFLATE_BLOCK = zlib.compress(b"", wbits=-zlib.MAX_WBITS)
 
 @dataclass(frozen=True)
 class CatalogBody:
-    json: bytes
+    items: Sequence[bytes]
     gzip: bytes
     etag: str
     blocks_by_digest: dict[bytes, bytes]
 
+    def build_json(self) -> bytes:
+        """Not stored, since it is four times the size of `gzip` and few clients need it."""
+        return b"".join(generate_chunks(self.items))
 
-def split_json(items: Sequence[bytes]) -> list[bytes]:
-    """Return the chunks whose concatenation is a `VenuePage` of `items`."""
-    chunks = [
-        (b"," if start else b"") + b",".join(items[start : start + ITEMS_PER_CHUNK])
-        for start in range(0, len(items), ITEMS_PER_CHUNK)
-    ]
-    return [b'{"items":[', *chunks, b'],"nextCursor":null}']
+
+def generate_chunks(items: Sequence[bytes]) -> Iterator[bytes]:
+    """Yield the parts of the JSON of a `VenuePage` that holds `items`."""
+    yield b'{"items":['
+    for start in range(0, len(items), ITEMS_PER_CHUNK):
+        yield (b"," if start else b"") + b",".join(items[start : start + ITEMS_PER_CHUNK])
+    yield b'],"nextCursor":null}'
 
 
 def deflate_chunk(chunk: bytes) -> bytes:
@@ -38,18 +41,20 @@ def deflate_chunk(chunk: bytes) -> bytes:
 def build_catalog_body(
     items: Sequence[bytes], previous_blocks: Mapping[bytes, bytes]
 ) -> CatalogBody:
-    chunks = split_json(items)
-    digests = [hashlib.sha256(chunk).digest() for chunk in chunks]
-    blocks = [
-        previous_blocks.get(digest) or deflate_chunk(chunk)
-        for digest, chunk in zip(digests, chunks, strict=True)
-    ]
-    json = b"".join(chunks)
+    blocks, blocks_by_digest = [], {}
+    json_hash, json_crc, json_size = hashlib.sha256(), 0, 0
+    for chunk in generate_chunks(items):
+        digest = hashlib.sha256(chunk).digest()
+        blocks_by_digest[digest] = previous_blocks.get(digest) or deflate_chunk(chunk)
+        blocks.append(blocks_by_digest[digest])
+        json_hash.update(chunk)
+        json_crc = zlib.crc32(chunk, json_crc)
+        json_size += len(chunk)
     # One gzip member, since not every HTTP client reads a concatenation of several.
-    trailer = struct.pack("<II", zlib.crc32(json), len(json))
+    trailer = struct.pack("<II", json_crc, json_size)
     return CatalogBody(
-        json=json,
+        items=items,
         gzip=b"".join([GZIP_HEADER, *blocks, FINAL_DEFLATE_BLOCK, trailer]),
-        etag=f'W/"{hashlib.sha256(json).hexdigest()[:32]}"',
-        blocks_by_digest=dict(zip(digests, blocks, strict=True)),
+        etag=f'W/"{json_hash.hexdigest()[:32]}"',
+        blocks_by_digest=blocks_by_digest,
     )

@@ -26,7 +26,7 @@ async def list_venues(request: Request) -> Response:
     if "gzip" in request.headers.get("accept-encoding", ""):
         headers["Content-Encoding"] = "gzip"
         return Response(body.gzip, headers=headers, media_type="application/json")
-    return Response(body.json, headers=headers, media_type="application/json")
+    return Response(body.build_json(), headers=headers, media_type="application/json")
 
 
 @router.get("/search", openapi_extra=describe_query(VenueSearchQuery))

@@ -13,7 +13,6 @@ pytestmark = pytest.mark.anyio
 @pytest.fixture
 def app():
     app = FastAPI()
-    app.add_middleware(endpoint.ChangeStreamMiddleware)
     app.state.broadcaster = Broadcaster()
     return app
 
@@ -37,7 +36,8 @@ async def connect(app, is_stalled=False):
     client = AsgiClient(is_stalled)
     client.outgoing.put_nowait({"type": "websocket.connect"})
     scope = {"type": "websocket", "path": "/ws", "headers": [], "query_string": b""}
-    client.connection = asyncio.create_task(app(scope, client.outgoing.get, client.deliver))
+    middleware = endpoint.ChangeStreamMiddleware(app)
+    client.connection = asyncio.create_task(middleware(scope, client.outgoing.get, client.deliver))
     async with asyncio.timeout(30):
         await client.incoming.get()
         yield client

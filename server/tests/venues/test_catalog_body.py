@@ -17,7 +17,7 @@ def test_json_is_a_page_of_every_item(item_count):
     body = build_catalog_body(build_items(item_count), {})
 
     expected_items = [{"id": number} for number in range(item_count)]
-    assert json.loads(body.json) == {"items": expected_items, "nextCursor": None}
+    assert json.loads(body.build_json()) == {"items": expected_items, "nextCursor": None}
 
 
 def test_updated_body_is_one_gzip_member_of_the_json():
@@ -27,7 +27,7 @@ def test_updated_body_is_one_gzip_member_of_the_json():
     body = build_catalog_body(items, previous_body.blocks_by_digest)
     decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
 
-    assert decompressor.decompress(body.gzip) == body.json
+    assert decompressor.decompress(body.gzip) == body.build_json()
     assert (decompressor.eof, decompressor.unused_data) == (True, b"")
 
 

@@ -56,7 +56,7 @@ def call_before_venues_are_read(reader, callback):
 
 async def list_ratings(cache):
     catalog = await cache.get_catalog()
-    return [item["ratingAvg"] for item in json.loads(catalog.body.json)["items"]]
+    return [item["ratingAvg"] for item in json.loads(catalog.body.build_json())["items"]]
 
 
 async def describe_catalog(cache):
