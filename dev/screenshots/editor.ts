@@ -3,7 +3,7 @@ import { createImageFile } from '../../e2e/support/factories/images';
 import { chooseFiles } from '../../e2e/support/fileChooser';
 import { getButton, getField } from '../../e2e/support/locators';
 import { scenario } from './support/scenario';
-import { scrollToElement } from './support/scroll';
+import { scrollToElement } from './support/scrolling';
 import { findSeededId } from './support/seed';
 
 async function scrollToTop(page: Page, text: string): Promise<void> {
