@@ -34,7 +34,7 @@ ItemT = TypeVar("ItemT")
 
 
 async def iterate_cooperatively(items: Iterable[ItemT]) -> AsyncIterator[ItemT]:
-    """Let other requests run meanwhile. A thread would starve them by contending for the GIL."""
+    """Let other requests run meanwhile. A thread would delay them by contending for the GIL."""
     for item_number, item in enumerate(items, start=1):
         yield item
         if item_number % VENUES_PER_LOOP_ITERATION == 0:
