@@ -42,9 +42,18 @@ it('counts the reported reviews on the moderation button', async () => {
 });
 
 it('counts cancelled events as the rest of the total', async () => {
+  mockApi.onGet(matchPath('/editor/events')).reply(200, createPage([]));
   await pressControl('tab', 'Events');
 
   expect(await screen.findByRole('radio', { name: 'Cancelled 2' })).toBeOnTheScreen();
+});
+
+it('shows Retry without the filters when a list fails to load', async () => {
+  mockApi.onGet(matchPath('/editor/events')).reply(500);
+  await pressControl('tab', 'Events');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  expect(screen.queryByRole('radio')).toBeNull();
 });
 
 it('combines the search with the status and language filters', async () => {
