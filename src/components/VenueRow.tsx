@@ -38,7 +38,7 @@ export const VenueRow = memo(function VenueRow({
           )}
         >
           <VenueTypeLabel type={venue.type} />
-          <Text variant="small" color="onSurfaceVariant">
+          <Text variant="small" color="onSurfaceVariant" className="shrink-0">
             {distanceKm === null ? t(`shortRegions.${venue.region}`) : formatDistance(distanceKm)}
           </Text>
         </View>

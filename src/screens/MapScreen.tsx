@@ -19,7 +19,7 @@ export function MapScreen(): ReactNode {
   const isFocused = useDeferredFocus();
   const results = useVenueResults();
   const panel = useMapPanel(results, isFocused);
-  const layout = useMapLayout(panel.selectedVenue !== undefined);
+  const layout = useMapLayout(panel);
   const { camera, moveCamera, locate } = useMapCamera(results, layout.visibleSize);
 
   const openVenue = useCallback(

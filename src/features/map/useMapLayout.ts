@@ -5,6 +5,7 @@ import { useTabBarInset } from '@/components/ui/insets';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Size } from '@/geo/camera';
 import { SHEET_PEEK_HEIGHT } from './list/ListSheet';
+import type { MapPanel } from './useMapPanel';
 
 const LIST_SHEET_SHARE = 0.65;
 
@@ -14,7 +15,7 @@ const ESTIMATED_CARD_HEIGHT = 186;
 
 export interface MapLayout {
   padding: MapPadding;
-  /** The part of the map that no control covers. */
+  /** The part of the map that no control covers while the list is closed. */
   visibleSize: Size;
   collapsedSheetHeight: number;
   listSheetHeight: number;
@@ -35,7 +36,7 @@ function useMeasuredHeight(estimatedHeight: number): [number, (height: number) =
 }
 
 /** Divides the screen between the controls, the map, and the sheet or the preview card. */
-export function useMapLayout(hasCard: boolean): MapLayout {
+export function useMapLayout(panel: MapPanel): MapLayout {
   const { width, height: windowHeight } = useWindowDimensions();
   const tabBarInset = useTabBarInset();
   const hasLargeText = useHasLargeText();
@@ -45,14 +46,18 @@ export function useMapLayout(hasCard: boolean): MapLayout {
   const [cardHeight, setCardHeight] = useMeasuredHeight(ESTIMATED_CARD_HEIGHT);
 
   const collapsedSheetHeight = tabBarInset + SHEET_PEEK_HEIGHT;
-  const bottom = hasCard ? tabBarInset + cardHeight : collapsedSheetHeight;
+  const fullSheetHeight = height - top;
+  const listSheetHeight = hasLargeText ? fullSheetHeight : height * LIST_SHEET_SHARE;
+  const bottom = panel.selectedVenue ? tabBarInset + cardHeight : collapsedSheetHeight;
+  // Keeps the map's center, usually the user, in the strip above the list.
+  const isMapAboveList = panel.isListOpen && !panel.isSearching && !hasLargeText;
 
   return {
-    padding: { top, bottom },
+    padding: { top, bottom: isMapAboveList ? listSheetHeight : bottom },
     visibleSize: { width, height: height - top - bottom },
     collapsedSheetHeight,
-    listSheetHeight: hasLargeText ? height - top : height * LIST_SHEET_SHARE,
-    fullSheetHeight: height - top,
+    listSheetHeight,
+    fullSheetHeight,
     setScreenHeight,
     setControlsHeight,
     setCardHeight,
