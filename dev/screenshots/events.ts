@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createApiClient } from '../../e2e/support/api';
+import type { App } from '../../e2e/support/App';
+import { captureStableFrame, trackPendingRequests } from './support/capture';
 import { scenario } from './support/scenario';
 import { scrollToElement } from './support/scrolling';
 import { findSeededId } from './support/seed';
@@ -15,6 +17,14 @@ async function waitForEvents(page: Page): Promise<void> {
     .getByText(/^\d\d:\d\d$/)
     .first()
     .waitFor();
+}
+
+/** Opens the list and waits until its thumbnails have been downloaded. */
+async function storeEventList(page: Page, app: App): Promise<void> {
+  const pendingRequests = trackPendingRequests(page);
+  await app.open('/events');
+  await waitForEvents(page);
+  await captureStableFrame(page, () => pendingRequests.size > 0);
 }
 
 async function openFilters(page: Page, t: TFunction): Promise<void> {
@@ -73,9 +83,7 @@ scenario('list-error', async ({ page, app, network, t }) => {
 });
 
 scenario('list-offline', async ({ page, app, network, t }) => {
-  await app.open('/events');
-  await waitForEvents(page);
-  await page.waitForLoadState('networkidle');
+  await storeEventList(page, app);
   await network.disconnect();
   await app.open('/events');
   await page.getByText(t('events.filters.offline')).waitFor();
@@ -114,9 +122,7 @@ scenario('detail-cancelled', async ({ page, app, t }) => {
 });
 
 scenario('detail-offline', async ({ page, app, network, t }) => {
-  await app.open('/events');
-  await waitForEvents(page);
-  await page.waitForLoadState('networkidle');
+  await storeEventList(page, app);
   await network.disconnect();
   await page
     .getByRole('button', { name: /\d\d:\d\d/ })
