@@ -65,3 +65,18 @@ test("a region's article lists its venues and opens the map on them", async ({
   await expect(venueButtons.first()).toHaveAccessibleName(/Tash Rabat/);
   await expect(page.getByRole('button', { name: /History Museum/ })).toHaveCount(0);
 });
+
+test('a second tap on the tab scrolls the section to the top', async ({ page, app, editor }) => {
+  for (let year = 1; year <= 20; year += 1) {
+    await createArticle(editor, { year, title: createText(`Site ${year}.`) });
+  }
+  await app.open('/heritage');
+  const firstSite = page.getByRole('button', { name: 'Site 1.' });
+  await firstSite.hover();
+  await page.mouse.wheel(0, 800);
+  await expect(firstSite).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Heritage' }).tap();
+
+  await expect(firstSite).toBeInViewport();
+});

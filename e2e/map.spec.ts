@@ -88,6 +88,45 @@ test('dragging the sheet up opens the list', async ({ page, app, editor }) => {
   await expect(getVenueRows(page)).toHaveText([/History Museum/]);
 });
 
+test("the open list leaves the map's center uncovered", async ({ page, app, editor }) => {
+  await createVenue(editor, { lat: 42.8765, lon: 74.6037 });
+  await app.grantLocation({ latitude: 42.8765, longitude: 74.6037 });
+  await app.open();
+  await page.getByRole('button', { name: 'Nearby: 1' }).tap();
+  await getVenueRows(page).tap({ trial: true });
+
+  await getMarkers(page).tap();
+
+  await expect(page.getByRole('region', { name: 'Selected place' })).toBeVisible();
+});
+
+test('the collapsed list renders no row when the map is shown again', async ({
+  page,
+  app,
+  editor,
+}) => {
+  await createVenue(editor);
+  await app.open();
+  const listHeader = page.getByRole('button', { name: 'Places: 1' });
+  await listHeader.tap({ trial: true });
+  await page.getByRole('tab', { name: 'Heritage' }).tap();
+  await page.getByText('No articles here yet').waitFor();
+  // An observer also sees a list that is mounted for a single frame.
+  const observation = await page.evaluateHandle(() => {
+    const result = { wasListMounted: false };
+    new MutationObserver(() => {
+      result.wasListMounted ||= document.querySelector('[aria-label="List of places"]') !== null;
+    }).observe(document.body, { childList: true, subtree: true });
+    return result;
+  });
+
+  await page.getByRole('tab', { name: 'Map' }).tap();
+  // A trial tap waits until the sheet has stopped moving.
+  await listHeader.tap({ trial: true });
+
+  expect(await observation.jsonValue()).toEqual({ wasListMounted: false });
+});
+
 test('a drag that starts on a marker pans the map and selects nothing', async ({
   page,
   app,
@@ -144,4 +183,17 @@ test('after an offline restart, search finds a venue with its distance and coord
 
   await expect(page.getByText('40.82310, 75.28870')).toBeVisible();
   await expect(page.getByText(/235\skm south of you/)).toBeVisible();
+});
+
+test('a first start offline opens the list to say why the map is empty', async ({
+  page,
+  app,
+  network,
+}) => {
+  await network.disconnect();
+
+  await app.open();
+
+  await expect(page.getByText('Not saved on this phone')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Places', expanded: true })).toBeVisible();
 });
