@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { showRegionOnMap } from '@/stores/mapFilters';
 import { createErrorBody, createPage, matchPath, mockApi } from '../../test/api';
 import { grantLocation } from '../../test/expoLocation';
@@ -137,6 +137,18 @@ describe('list', () => {
     await pressControl('tab', 'Map');
 
     expect(screen.getByRole('button', { name: 'Places: 1' })).toBeCollapsed();
+  });
+
+  it('is unmounted while it is collapsed under another tab', async () => {
+    mockApi.onGet(matchPath('/venues')).reply(200, createPage([museum]));
+    await renderApp('Tabs');
+    await screen.findByRole('button', { name: 'Places: 1' });
+
+    await pressControl('tab', 'Heritage');
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Places: 1', { includeHiddenElements: true })).toBeNull(),
+    );
   });
 
   it('opens by itself to say that nothing is published', async () => {

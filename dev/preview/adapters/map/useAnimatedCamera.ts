@@ -19,18 +19,17 @@ function interpolateCamera(start: Camera, end: Camera, progress: number): Camera
 
 /**
  * Returns the displayed camera and a function that moves it at once. It animates to each new
- * `target`, whose center ends `offsetY` dp below the map's middle.
+ * `target`, whose center stays `offsetY` dp below the map's middle, also when `offsetY` changes.
  */
 export function useAnimatedCamera(
   target: Camera,
   offsetY: number,
 ): [Camera, (update: CameraUpdate) => void] {
-  const [camera, setCamera] = useState(() => panCamera(target, { x: 0, y: offsetY }));
+  const [camera, setCamera] = useState(target);
   const frameRef = useRef(0);
   const isMotionReduced = useReducedMotion();
 
-  const startAnimation = useEffectEvent((destination: Camera) => {
-    const end = panCamera(destination, { x: 0, y: offsetY });
+  const startAnimation = useEffectEvent((end: Camera) => {
     const startTime = performance.now();
     function drawFrame(): void {
       const elapsed = (performance.now() - startTime) / motion.enterMs;
@@ -46,10 +45,14 @@ export function useAnimatedCamera(
     return () => cancelAnimationFrame(frameRef.current);
   }, [target]);
 
-  function moveCamera(update: CameraUpdate): void {
-    cancelAnimationFrame(frameRef.current);
-    setCamera(update);
+  function getDisplayedCamera(paddedCamera: Camera): Camera {
+    return panCamera(paddedCamera, { x: 0, y: offsetY });
   }
 
-  return [camera, moveCamera];
+  function moveCamera(update: CameraUpdate): void {
+    cancelAnimationFrame(frameRef.current);
+    setCamera(current => panCamera(update(getDisplayedCamera(current)), { x: 0, y: -offsetY }));
+  }
+
+  return [getDisplayedCamera(camera), moveCamera];
 }
