@@ -29,7 +29,7 @@ scenario('loading', async ({ page, app, network, editor }) => {
 scenario('offline', async ({ page, app, network, t, editor }) => {
   await network.disconnect();
   await app.open('/editor/moderation', { session: editor });
-  await page.getByText(t('loadError.offlineTitle')).waitFor();
+  await page.getByRole('heading', { name: t('loadError.offlineTitle') }).waitFor();
 });
 
 scenario('suspension', async ({ page, app, t, editor }) => {

@@ -19,7 +19,7 @@ export function TranslationBadge({ isCentered }: { isCentered?: boolean }): Reac
       )}
     >
       <Icon icon={Languages} size="tiny" color="onSurfaceVariant" />
-      <Text variant="caption" color="onSurfaceVariant">
+      <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
         {t('common.notTranslated')}
       </Text>
     </View>

@@ -9,15 +9,17 @@ import { Text } from '@/components/ui/Text';
 import { useLocalize } from '@/i18n/localize';
 import { useStartTimeFormat } from './useStartTimeFormat';
 
-const MAX_LISTED_EVENT_COUNT = 3;
+/** A fourth row would push the dialog's buttons off a short screen. */
+const MAX_ROW_COUNT = 3;
 
 function AffectedEventList({ events }: { events: AffectedEvent[] }): ReactNode {
   const localize = useLocalize();
   const formatStartTime = useStartTimeFormat();
-  const unlistedCount = events.length - MAX_LISTED_EVENT_COUNT;
+  const listedCount = events.length > MAX_ROW_COUNT ? MAX_ROW_COUNT - 1 : events.length;
+  const unlistedCount = events.length - listedCount;
   return (
     <Group className="mb-2">
-      {events.slice(0, MAX_LISTED_EVENT_COUNT).map(event => (
+      {events.slice(0, listedCount).map(event => (
         <ListRow
           key={event.id}
           title={localize(event.title).text}
