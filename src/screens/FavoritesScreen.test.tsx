@@ -1,6 +1,13 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { startSession } from '@/stores/session';
-import { createErrorBody, createPage, getRequests, matchPath, mockApi } from '../../test/api';
+import {
+  createErrorBody,
+  createPage,
+  getRequests,
+  matchPath,
+  mockApi,
+  setOffline,
+} from '../../test/api';
 import { createSession } from '../../test/factories/accounts';
 import { createFavorite } from '../../test/factories/favorites';
 import { createVenueSummary } from '../../test/factories/venues';
@@ -60,6 +67,17 @@ it('keeps a favorite whose removal fails', async () => {
   await runRemoveAction();
 
   await screen.findByText('Something went wrong. Please try again.');
+  expect(await findCard()).toBeOnTheScreen();
+});
+
+it('keeps a favorite offline and says that its removal needs a connection', async () => {
+  await renderFavorites();
+  await findCard();
+  setOffline(true);
+
+  await runRemoveAction();
+
+  await screen.findByText('Needs connection');
   expect(await findCard()).toBeOnTheScreen();
 });
 

@@ -4,6 +4,7 @@ import { shortenName } from '@/components/shortenName';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
+import { useVenueReviews } from '@/features/reviews/queries';
 import { ReviewList } from '@/features/reviews/ReviewList';
 import { WriteReviewButton } from '@/features/reviews/WriteReviewButton';
 import { useVenue } from '@/features/venues/useVenue';
@@ -14,6 +15,8 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>): Reac
   const { venueId } = route.params;
   const { t } = useTranslation();
   const { query, summary } = useVenue(venueId);
+  // Retry is then the screen's main action.
+  const hasListFailed = useVenueReviews(venueId).isLoadingError;
   const localize = useLocalize();
   return (
     <Screen>
@@ -23,7 +26,7 @@ export function VenueReviewsScreen({ route }: ScreenProps<'VenueReviews'>): Reac
       <ReviewList venueId={venueId} venue={query.data} />
       {summary && (
         <ActionBar>
-          <WriteReviewButton venueId={venueId} isPrimary />
+          <WriteReviewButton venueId={venueId} isPrimary={!hasListFailed} />
         </ActionBar>
       )}
     </Screen>

@@ -59,7 +59,11 @@ export function isListName(name: string): boolean {
   return name.startsWith(LIST_PREFIX);
 }
 
+export function isVenueReviewsName(name: string): boolean {
+  return name.startsWith(REVIEWS_PREFIX);
+}
+
 /** A venue's reviews count, because they include the user's own and omit blocked authors. */
 export function isUserSpecificName(name: string): boolean {
-  return name.startsWith(USER_LIST_PREFIX) || name.startsWith(REVIEWS_PREFIX);
+  return name.startsWith(USER_LIST_PREFIX) || isVenueReviewsName(name);
 }
