@@ -22,7 +22,7 @@ for (const section of [ArticleSection.CHRONOLOGY, ArticleSection.REGIONS]) {
     await app.open('/heritage');
     await page.getByRole('tab', { name: t(`articleSections.${section}`) }).tap();
     await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-    await page.mouse.move(180, 450);
+    await page.getByRole('button').first().hover();
     await page.mouse.wheel(0, 700);
   });
 }

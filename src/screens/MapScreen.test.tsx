@@ -127,6 +127,14 @@ describe('list', () => {
     expect(getRows()).toHaveLength(3);
   });
 
+  it('centers the map on the venues at one coordinate', async () => {
+    await renderMapScreen([0, 1].map(() => createVenueSummary({ lat: 42.88, lon: 74.61 })));
+
+    await pressButton('Group of 2 places');
+
+    expect(getMap()).toHaveAccessibilityValue({ text: '42.8800, 74.6100, zoom 15' });
+  });
+
   it('closes when another screen shows a region on the map', async () => {
     mockApi.onGet(matchPath('/venues')).reply(200, createPage([opera]));
     await renderApp('Tabs');

@@ -3,7 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { useDeferredFocus } from '@/features/map/deferredState';
-import { areInseparable, frameCluster } from '@/features/map/framing';
+import { areInseparable, frameCluster, framePositions } from '@/features/map/framing';
 import { VenueSheet } from '@/features/map/list/VenueSheet';
 import { LocateButton } from '@/features/map/LocateButton';
 import { MapControls } from '@/features/map/MapControls';
@@ -36,7 +36,10 @@ export function MapScreen(): ReactNode {
   }
 
   function openCluster(venues: VenueSummary[], zoom: number): void {
-    if (areInseparable(venues)) return panel.openGroup(venues);
+    if (areInseparable(venues)) {
+      panel.openGroup(venues);
+      return moveCamera(framePositions(venues, layout.visibleSize, zoom));
+    }
     panel.close();
     moveCamera(frameCluster(venues, layout.visibleSize, zoom));
   }

@@ -8,6 +8,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
+  /** Truncates a title that has no spaces to wrap at, such as a URL. */
+  isTitleTruncated?: boolean;
   subtitle?: string;
   icon?: LucideIcon;
   /** Replaces the icon, with an image for example. */
@@ -24,6 +26,7 @@ const ROW_CLASSES = 'min-h-control flex-row items-center gap-3 px-4 py-3';
 
 export function ListRow({
   title,
+  isTitleTruncated,
   subtitle,
   icon,
   leading,
@@ -39,7 +42,11 @@ export function ListRow({
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" color={isDestructive ? 'danger' : 'onSurface'}>
+        <Text
+          variant="label"
+          numberOfLines={isTitleTruncated ? 1 : undefined}
+          color={isDestructive ? 'danger' : 'onSurface'}
+        >
           {title}
         </Text>
         {subtitle ? (

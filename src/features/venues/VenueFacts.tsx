@@ -59,6 +59,7 @@ export function VenueFacts({ venue }: { venue: Venue }): ReactNode {
           role="link"
           icon={Globe}
           title={formatWebsite(website)}
+          isTitleTruncated
           subtitle={t('venues.website')}
           trailing={linkIcon}
           onPress={() => openLink(website)}

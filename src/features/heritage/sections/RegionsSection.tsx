@@ -5,7 +5,6 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ArticleSummary, Region } from '@/api/generated/types.gen';
 import { ContentText } from '@/components/ContentText';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { sizes } from '@/theme/tokens';
 import { ArticleCover } from '../ArticleCover';
 import { useRegionVenues } from '../useRegionVenues';
@@ -69,7 +68,6 @@ function RegionCard({
 export function RegionsSection(): ReactNode {
   const query = useArticles('regions');
   const { width, fontScale } = useWindowDimensions();
-  const hasLargeText = useHasLargeText();
   const isCompact = width / fontScale < sizes.regularScreenWidth;
   return (
     <ArticleGrid
@@ -80,7 +78,7 @@ export function RegionsSection(): ReactNode {
         columnCount === 1 ? (
           <WideRegionCard article={article} />
         ) : (
-          <RegionCard article={article} isNarrow={columnCount > 2 || hasLargeText} />
+          <RegionCard article={article} isNarrow={columnCount > 2 || isCompact} />
         )
       }
     />
