@@ -30,7 +30,7 @@ class CatalogEntry(NamedTuple):
 
 class Catalog:
     def __init__(self) -> None:
-        self.body: CatalogBody = build_catalog_body([], {})
+        self.body: CatalogBody = build_catalog_body([])
         self.entries: dict[str, CatalogEntry] = {}
         self._search_index = SearchIndex()
 

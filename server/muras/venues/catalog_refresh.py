@@ -53,4 +53,4 @@ async def refresh_catalog(reader: Reader, catalog: Catalog) -> None:
     async for venue_id in iterate_cooperatively(removed_ids):
         catalog.remove_venue(venue_id)
     items = catalog.list_items(row_versions)
-    catalog.body = await asyncio.to_thread(build_catalog_body, items, catalog.body.blocks_by_digest)
+    catalog.body = await asyncio.to_thread(build_catalog_body, items)
