@@ -14,6 +14,9 @@ async function fetchNewestRecord(editor: Session, kind: string) {
   return (await client.get(`/editor/${kind}/${page.items[0].id}`)).data;
 }
 
+// Under load, a tap on a sheet that is still opening lands on the next row.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test('an editor publishes a venue with a pin and a photo', async ({ page, app, editor }) => {
   await app.open('/editor', { session: editor });
   await getButton(page, 'Add place').tap();

@@ -4,6 +4,9 @@ import { createEvent, createVenue } from './support/factories/content';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
 
+// Under load, a tap on a sheet that is still opening lands on the next row.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test.describe('unpublishing a venue with a published event', () => {
   test.beforeEach(async ({ page, app, editor }) => {
     const venue = await createVenue(editor);
