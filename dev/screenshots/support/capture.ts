@@ -9,7 +9,8 @@ export function trackPendingRequests(page: Page): Set<Request> {
   page.on('request', request => {
     // A navigation drops the previous document's requests without an event.
     if (request.isNavigationRequest()) requests.clear();
-    requests.add(request);
+    // NetInfo never reads the body of its check, so Chromium never reports that one as finished.
+    if (!request.url().endsWith('/health')) requests.add(request);
   });
   page.on('requestfinished', request => requests.delete(request));
   page.on('requestfailed', request => requests.delete(request));
