@@ -8,6 +8,7 @@ import { useBottomInset } from './insets';
 import { registerOpenSheet } from './overlays';
 import { SectionHeader } from './SectionHeader';
 import { sheetAppearanceProps, SheetBackdrop } from './sheetParts';
+import { hideToast } from './toast';
 import { useAndroidBackHandler } from './useAndroidBackHandler';
 
 interface SheetProps {
@@ -35,6 +36,8 @@ export function Sheet({ isOpen, onClose, title, trailing, children }: SheetProps
   useEffect(() => {
     if (isShown) {
       Keyboard.dismiss();
+      // An earlier toast would cover the sheet's lowest controls.
+      hideToast();
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
       // Dismissing a modal that is not presented would block its next presentation.

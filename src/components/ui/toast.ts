@@ -19,3 +19,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

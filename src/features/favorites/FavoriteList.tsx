@@ -56,7 +56,6 @@ export function FavoriteList(): ReactNode {
             icon={Heart}
             title={t('favorites.empty.title')}
             message={t('favorites.empty.message')}
-            className="mt-10"
           >
             <Button
               icon={MapIcon}
