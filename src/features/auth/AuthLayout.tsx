@@ -22,7 +22,7 @@ export interface AuthLayoutProps {
   illustration: number;
   title: string;
   isTitleCentered?: boolean;
-  /** The height kept for the form and the keyboard. The illustration takes the remainder. */
+  /** The height of the form and keyboard at the default text size. The illustration takes the rest. */
   reservedHeight: number;
   /** An overlay button at the top of the illustration. */
   barButton: ReactNode;
@@ -44,7 +44,8 @@ export function AuthLayout({
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const paddingBottom = bottomPadding ?? bottomInset + sizes.floatingMargin;
-  const availableHeight = useWindowDimensions().height - reservedHeight - paddingBottom;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const availableHeight = windowHeight - reservedHeight * Math.max(fontScale, 1) - paddingBottom;
   const minHeight = topInset + sizes.navigationBar + sizes.screenMargin;
   const height = Math.min(Math.max(availableHeight, minHeight), MAX_ILLUSTRATION_HEIGHT);
   const heightStyle = useAnimatedStyle(() => ({

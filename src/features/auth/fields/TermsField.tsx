@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 
 export function TermsField(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function TermsField(): ReactNode {
     field: { value: isAccepted, onChange },
     fieldState: { error },
   } = useController<{ areTermsAccepted: boolean }>({ name: 'areTermsAccepted' });
+  const hasLargeText = useHasLargeText();
   const uncheckedClass = error ? 'border border-danger' : 'border border-borderStrong';
   return (
     <View>
@@ -39,7 +41,7 @@ export function TermsField(): ReactNode {
         </Text>
       </Touchable>
       <FieldError message={error?.message} />
-      <View className="-mb-2 flex-row flex-wrap gap-x-5 pl-9">
+      <View className={clsx('-mb-2 flex-row flex-wrap gap-x-5', !hasLargeText && 'pl-9')}>
         <TextButton label={t('auth.terms.termsLink')} onPress={() => openLegalPage('terms')} />
         <TextButton label={t('auth.terms.privacyLink')} onPress={() => openLegalPage('privacy')} />
       </View>

@@ -49,7 +49,11 @@ export function EditorNotices({ review, origin, onDiscard }: EditorNoticesProps)
           <Note icon={Info} color="accentLight" text={t('reviews.editor.conflict')} />
           <ReviewRatingLine review={review} />
           <ReviewText text={review.text} />
-          <TextButton label={t('reviews.editor.keepPublished')} onPress={onDiscard} />
+          <TextButton
+            label={t('reviews.editor.keepPublished')}
+            onPress={onDiscard}
+            className="py-2.5"
+          />
         </View>
       )}
     </>
