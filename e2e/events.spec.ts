@@ -29,10 +29,13 @@ function findEvent(page: Page, title: string) {
 }
 
 async function pickRange(page: Page, startDay: string, endDay: string): Promise<void> {
+  const showButton = page.getByRole('button', { name: 'Show events' });
   await page.getByRole('button', { name: 'Dates', exact: true }).tap();
+  // Before it slides in, the sheet rests below the screen, which Playwright takes as stable.
+  await expect(showButton).toBeInViewport({ ratio: 1 });
   await pickDateTime(page, 'From', startDay);
   await pickDateTime(page, 'To', endDay);
-  await page.getByRole('button', { name: 'Show events' }).tap();
+  await showButton.tap();
 }
 
 test.describe('with a free and a paid event this week', () => {
