@@ -5,7 +5,11 @@ it.each([
   ['Кыргызский государственный цирк им. А. Изибаева', 'Цирк'],
   ['Салон войлока «Тумар»', '«Тумар»'],
   ['Гапар Айтиев атындагы Кыргыз улуттук көркөм сүрөт музейи', 'Көркөм сүрөт музейи'],
-  ['Gapar Aitiev National Museum of Fine Arts', 'Museum of Fine Arts'],
+  ['Gapar Aitiev National Museum of Fine Arts', 'Gapar Aitiev Museum of Fine Arts'],
+  ['Manas Ordo National Complex', 'Manas Ordo Complex'],
+  ['Ошский национальный драматический театр имени С. Ибраимова', 'Ошский драматический театр'],
+  ['С. Ибраимов атындагы Ош улуттук драма театры', 'Ош драма театры'],
+  ['А. Изибаев атындагы Кыргыз мамлекеттик цирки', 'Кыргыз цирки'],
   ['Дом художника', 'Дом художника'],
   ['ololoVostok', 'ololoVostok'],
 ])('shortens "%s" to "%s"', (name, expected) => {

@@ -2,13 +2,13 @@ import { capitalizeText } from '@/i18n/capitalizeText';
 
 const QUOTED_NAME = /«[^»]+»|“[^”]+”/;
 
-/** Dedications and statuses, in Russian, Kyrgyz and English. Most official names have them. */
+/** Dedications and statuses, in Russian, Kyrgyz and English. A place or a proper name stays. */
 const FORMAL_PARTS = [
   / (имени|им\.) .*$/,
   /^.* атындагы /,
-  /^.*(национальн|государственн|академическ|мемориальн)\S* /i,
-  /^.*(улуттук|мамлекеттик|академиялык) /i,
-  /^.*\b(National|State|Academic) /,
+  /(кыргызск\S* )?(национальн|государственн|академическ|мемориальн)\S* /gi,
+  /((кыргыз (республикасынын )?)?улуттук|мамлекеттик|академиялык) /gi,
+  /\b(Kyrgyz )?(National|State|Academic) /g,
 ];
 
 /** Returns the distinctive part of a venue's official `name`, for a marker's label or a bar's title. */
