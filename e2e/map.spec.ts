@@ -99,6 +99,19 @@ test("the open list leaves the map's center uncovered", async ({ page, app, edit
   await expect.poll(async () => (await getMarkers(page).boundingBox())?.y).toBeLessThan(200);
 });
 
+test('the list stays open while one of its venues is viewed', async ({ page, app, editor }) => {
+  await createVenue(editor);
+  await app.open();
+  await page.getByRole('button', { name: 'Places: 1' }).tap();
+  await getVenueRows(page).tap();
+  await page.getByText('Opening hours').waitFor();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+
+  await getVenueRows(page).tap({ trial: true });
+  await expect(page.getByRole('button', { name: 'Places: 1', expanded: true })).toBeVisible();
+});
+
 test('the collapsed list renders no row when the map is shown again', async ({
   page,
   app,

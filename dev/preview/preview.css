@@ -17,3 +17,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a covered screen keeps its layout. With `display: none`, its views would measure 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
