@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AfterFirstFrame } from './AfterFirstFrame';
@@ -19,7 +19,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'ListEmptyComp
   skeleton?: ReactElement;
   /** What a pull to refresh runs, when the screen shows more than `query`. */
   refetch?: () => Promise<unknown>;
-  ref?: Ref<FlashListRef<Item>>;
+  /** A new value scrolls the list back to its start. */
+  scrollResetKey?: string;
 }
 
 /** A list over an infinite query, with endless paging, pull to refresh and every loading state. */
@@ -28,12 +29,19 @@ export function PagedList<Item>({
   emptyState,
   skeleton = <ListSkeleton />,
   refetch = query.refetch,
+  scrollResetKey,
   ListFooterComponent,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refreshControl = usePullToRefresh(refetch);
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function loadNextPage(): void {
     // A covered list may measure its rows as 0 high, and would then load every page.
@@ -63,6 +71,7 @@ export function PagedList<Item>({
   return (
     <AfterFirstFrame fallback={<View className="flex-1" />}>
       <FlashList
+        ref={listRef}
         keyboardShouldPersistTaps="handled"
         // The default keeps the old first row in view, which hides rows added above it.
         maintainVisibleContentPosition={{ disabled: true }}

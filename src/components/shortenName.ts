@@ -6,9 +6,9 @@ const QUOTED_NAME = /«[^»]+»|“[^”]+”/;
 const FORMAL_PARTS = [
   / (имени|им\.) .*$/,
   /^.* атындагы /,
-  /(кыргызск\S* )?(национальн|государственн|академическ|мемориальн)\S* /gi,
-  /((кыргыз (республикасынын )?)?улуттук|мамлекеттик|академиялык) /gi,
-  /\b(Kyrgyz )?(National|State|Academic) /g,
+  /(?<!\S)(кыргызск\S* )?(национальн|государственн|академическ|мемориальн)\S* /gi,
+  /(?<!\S)((кыргыз (республикасынын )?)?улуттук|мамлекеттик|академиялык) /gi,
+  /(?<!\S)(Kyrgyz )?(National|State|Academic) /g,
 ];
 
 /** Returns the distinctive part of a venue's official `name`, for a marker's label or a bar's title. */

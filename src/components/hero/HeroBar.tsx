@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '@/theme/tokens';
+import { colors, MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 import { AfterFirstFrame } from '../AfterFirstFrame';
 import { BackButton } from '../ui/NavigationBar';
 import { Text } from '../ui/Text';
@@ -27,7 +27,7 @@ export function HeroBar({ title, actions, collapsedStyle }: HeroBarProps): React
             <Text
               variant="heading3"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
               className="text-center"
             >
               {title}

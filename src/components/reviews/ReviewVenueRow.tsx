@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { VenueSummary } from '@/api/generated/types.gen';
 import { useLocalize } from '@/i18n/localize';
+import { VenueCover } from '../CategoryThumbnail';
 import { getNameVariant, shortenLongName } from '../longName';
-import { MediaImage } from '../MediaImage';
 import { Text } from '../ui/Text';
 import { useHasLargeText } from '../ui/useHasLargeText';
 
@@ -29,9 +29,8 @@ export function ReviewVenueRow({
   return (
     <View className="flex-row gap-3">
       {!hasLargeText && (
-        <MediaImage
-          mediaKey={venue.coverKey}
-          size="thumbnail"
+        <VenueCover
+          venue={venue}
           className={isCompact ? 'h-11 w-11 rounded-tile' : 'h-16 w-16 rounded-control'}
         />
       )}

@@ -4,14 +4,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { colors, getTint } from '@/theme/tokens';
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
 
-export interface DialogCardProps {
+export interface DialogCardProps extends CenteredMessageProps {
   icon: LucideIcon;
-  title: string;
-  message?: string;
   isDestructive?: boolean;
   /** Fields and the stacked buttons. */
   children: ReactNode;
@@ -46,21 +44,14 @@ export function DialogCard({
           {!hasLargeText && (
             <View
               className={clsx(
-                'h-14 w-14 items-center justify-center self-center rounded-full',
+                'mb-1.5 h-14 w-14 items-center justify-center self-center rounded-full',
                 isDestructive ? 'bg-danger/15' : 'bg-accent/15',
               )}
             >
               <Icon icon={icon} size="large" color={isDestructive ? 'danger' : 'accentLight'} />
             </View>
           )}
-          <Text role="heading" variant="heading2" className="mt-1.5 text-center">
-            {title}
-          </Text>
-          {message ? (
-            <Text color="onSurfaceVariant" className="text-center">
-              {message}
-            </Text>
-          ) : null}
+          <CenteredMessage title={title} message={message} />
           <View className="mt-3 gap-2">{children}</View>
         </View>
       </ScrollView>

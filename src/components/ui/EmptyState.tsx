@@ -2,18 +2,16 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 import { OrnamentRing } from './ornaments';
-import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
 import { useIsScreenShort } from './useIsScreenShort';
 
 const COMPACT_RING_SIZE = 140;
 const REGULAR_RING_SIZE = 200;
 
-export interface EmptyStateProps {
+export interface EmptyStateProps extends CenteredMessageProps {
   icon: LucideIcon;
-  title: string;
-  message?: string;
   /** For a state inside a sheet or a section. */
   isCompact?: boolean;
   /** The buttons. */
@@ -48,14 +46,7 @@ export function EmptyState({
           />
         </View>
       )}
-      <Text role="heading" variant="heading2" className="text-center">
-        {title}
-      </Text>
-      {message ? (
-        <Text color="onSurfaceVariant" className="text-center">
-          {message}
-        </Text>
-      ) : null}
+      <CenteredMessage title={title} message={message} />
       {children ? <View className="mt-3 min-w-60 max-w-full gap-2">{children}</View> : null}
     </View>
   );

@@ -6,7 +6,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, sizes } from '@/theme/tokens';
+import { colors, radii, sizes, MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 import { FavoriteCard, type FavoriteCardProps } from './FavoriteCard';
 
 /** A card whose swipe to the left reveals Remove. */
@@ -26,7 +26,11 @@ export function SwipeableFavorite({ favorite, onRemove }: FavoriteCardProps): Re
           className="flex-1 items-center justify-center gap-1.5"
         >
           <Icon icon={Trash} color="onDangerFill" />
-          <Text variant="smallStrong" color="onDangerFill" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="smallStrong"
+            color="onDangerFill"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
             {t('favorites.removeShort')}
           </Text>
         </Touchable>

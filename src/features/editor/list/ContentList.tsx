@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EditorListItem } from '@/api/generated/types.gen';
@@ -22,16 +21,11 @@ export function ContentList({ kind }: { kind: ContentKind }): ReactNode {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ContentFilter>({});
-  const listRef = useRef<FlashListRef<EditorListItem>>(null);
   const query = useContentList(kind, searchText, filter);
   const showRowMenu = useRowMenu(kind, openForm);
   const isFiltered = Boolean(searchText || filter.status || filter.missingLanguage);
   // On a short screen, the filters would push a failed list's Retry button out of view.
   const hasFilters = isFiltered || !query.isLoadingError;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText, filter]);
 
   function openForm({ id }: EditorListItem): void {
     navigation.navigate(contentKinds[kind].formRoute, { id });
@@ -70,7 +64,7 @@ export function ContentList({ kind }: { kind: ContentKind }): ReactNode {
       />
       {hasFilters && <ContentFilters kind={kind} filter={filter} onChange={setFilter} />}
       <PagedList
-        ref={listRef}
+        scrollResetKey={JSON.stringify([searchText, filter])}
         query={query}
         data={query.data}
         keyExtractor={item => item.id}

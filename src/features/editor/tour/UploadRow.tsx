@@ -8,6 +8,7 @@ import type { ImageUpload } from '@/components/photos/useImageUploads';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 
 interface UploadRowProps {
   upload: ImageUpload;
@@ -42,7 +43,7 @@ export function UploadRow({ upload, onRetry, onRemove }: UploadRowProps): ReactN
           </Text>
         ) : (
           <>
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
+            <Text variant="label" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
               {t('editor.uploads.running')}
             </Text>
             <ProgressBar label={t('editor.uploads.running')} progress={progress} />
@@ -61,7 +62,7 @@ export function UploadRow({ upload, onRetry, onRemove }: UploadRowProps): ReactN
         <Text
           variant="small"
           color="onSurfaceVariant"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           className="min-w-14 pr-3 text-right"
         >
           {`${Math.round(progress * 100)}%`}

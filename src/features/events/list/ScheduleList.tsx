@@ -1,6 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList } from '@/components/PagedList';
@@ -52,12 +51,6 @@ export function ScheduleList({
   const dayIndices = rows.flatMap((row, index) => (row.type === 'day' ? [index] : []));
   const isEmpty = rows.length === 0 && ongoingEvents.length === 0;
 
-  const listRef = useRef<FlashListRef<ScheduleRow>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
-
   function loadOngoingPage(): void {
     if (ongoingPages.hasNextPage) void ongoingPages.fetchNextPage({ cancelRefetch: false });
   }
@@ -80,7 +73,7 @@ export function ScheduleList({
 
   return (
     <PagedList
-      ref={listRef}
+      scrollResetKey={scrollResetKey}
       query={scheduledPages}
       refetch={refetch}
       data={rows}

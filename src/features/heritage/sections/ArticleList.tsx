@@ -1,7 +1,6 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,12 +19,9 @@ interface ArticleListProps<Row> extends Pick<
 export function ArticleList<Row>(props: ArticleListProps<Row>): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useTabListPadding();
-  const listRef = useRef<FlashListRef<Row>>(null);
-  useScrollToTop(listRef);
   return (
     <PagedList
       {...props}
-      ref={listRef}
       contentContainerStyle={{
         paddingHorizontal: sizes.screenMargin,
         paddingTop: sizes.floatingMargin,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 import { RegionFilter } from './RegionFilter';
 
 interface ListHeaderProps {
@@ -36,7 +37,11 @@ export function ListHeader({
         {isLoading && <Skeleton className="h-5.5 w-9 rounded-full" />}
         {venueCount !== null && (
           <View className="rounded-full bg-surfacePressed px-2 py-0.5">
-            <Text variant="smallMedium" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="smallMedium"
+              color="onSurfaceVariant"
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            >
               {venueCount}
             </Text>
           </View>

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { setRegionFilter, useMapFiltersStore } from '@/stores/mapFilters';
+import { MAX_OVERLAY_FONT_SCALE } from '@/theme/tokens';
 
 const OPTIONS = [null, ...Object.values(Region)];
 
@@ -34,7 +35,7 @@ export const RegionFilter = memo(function RegionFilter(): ReactNode {
           variant="smallMedium"
           color="accentLight"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           className="shrink"
         >
           {label}
